@@ -1,0 +1,2 @@
+export { createDemoShop, type DemoScenario, type DemoShopOptions } from './createDemoShop';
+export { generateShopHistory } from './generateShopHistory';
