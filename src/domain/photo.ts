@@ -1,0 +1,16 @@
+export const PHOTO_KINDS = ['sample', 'finished', 'delivery'] as const;
+
+export type PhotoKind = (typeof PHOTO_KINDS)[number];
+
+/** The image files are named after `id`, so no path is stored or synced. */
+export interface Photo {
+  id: string;
+  orderId: string;
+  kind: PhotoKind;
+  /** The key on the staff server, once the photo has been there. */
+  remoteKey: string | null;
+  /** The staff member's id, or null for the owner. */
+  takenBy: string | null;
+  createdAt: number;
+  deletedAt: number | null;
+}
