@@ -1,0 +1,3 @@
+import { defineMessages } from '../defineMessages';
+
+export const peakDay = defineMessages({ en: {}, vi: {} });

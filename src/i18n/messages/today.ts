@@ -1,0 +1,37 @@
+import { defineMessages } from '../defineMessages';
+
+export const today = defineMessages({
+  en: {
+    title: 'Today',
+    toDeliver: 'To deliver today',
+    stillOwed_one: 'Still owed · {{count}} order',
+    stillOwed_other: 'Still owed · {{count}} orders',
+    lateSection: 'Late · {{count}}',
+    daySection: 'Today · {{count}}',
+    deliveredSection: 'Delivered today · {{count}}',
+    unpaidSection: 'Unpaid · {{count}}',
+    upcomingSection: 'Coming up',
+    showEarlier: 'Show earlier',
+    showAll: 'Show all',
+    nothingToday: 'Nothing left to deliver today.',
+    nothingInStatus: 'No orders in this status today.',
+    emptyTitle: 'No orders yet — add your first',
+    emptyMessage: 'Scan a chat screenshot and the details fill themselves in.',
+  },
+  vi: {
+    title: 'Hôm nay',
+    toDeliver: 'Cần giao hôm nay',
+    stillOwed_other: 'Chưa thu · {{count}} đơn',
+    lateSection: 'Trễ hẹn · {{count}}',
+    daySection: 'Hôm nay · {{count}}',
+    deliveredSection: 'Đã giao hôm nay · {{count}}',
+    unpaidSection: 'Chưa thu đủ · {{count}}',
+    upcomingSection: 'Sắp tới',
+    showEarlier: 'Xem đơn cũ hơn',
+    showAll: 'Xem tất cả',
+    nothingToday: 'Hôm nay không còn đơn nào cần giao.',
+    nothingInStatus: 'Hôm nay không có đơn nào ở trạng thái này.',
+    emptyTitle: 'Chưa có đơn nào — thêm đơn đầu tiên nhé',
+    emptyMessage: 'Quét ảnh chụp tin nhắn, thông tin sẽ được điền sẵn.',
+  },
+});

@@ -1,0 +1,23 @@
+import { getSettingTopic, readSetting } from '../db/deviceSettings';
+import { LANGUAGE_SETTING } from '../domain/deviceSetting';
+import type { Unsubscribe } from '../services/device';
+import { getDeviceLanguage, type AppContext } from './appContext';
+
+/** Follows the language setting and, since Android does not restart the app for it, the device's. */
+export function startLanguageUpdates({ database, i18n, services }: AppContext): Unsubscribe {
+  async function updateLanguage(): Promise<void> {
+    const chosenLanguage = await database.read((reader) => readSetting(reader, LANGUAGE_SETTING));
+    const language = chosenLanguage ?? getDeviceLanguage(services);
+    if (language !== i18n.language) await i18n.changeLanguage(language);
+  }
+  const stopSettingUpdates = database.subscribe((topics) => {
+    if (topics.has(getSettingTopic(LANGUAGE_SETTING))) void updateLanguage();
+  });
+  const stopAppStateUpdates = services.appStateMonitor.subscribe((state) => {
+    if (state === 'active') void updateLanguage();
+  });
+  return () => {
+    stopSettingUpdates();
+    stopAppStateUpdates();
+  };
+}

@@ -1,0 +1,21 @@
+import { NewerDatabaseError } from '../db/migrateDatabase';
+import type { Services } from '../services/services';
+import { loadAppContext, type AppContext } from './appContext';
+import { createStore, type AppStore } from './createStore';
+import { shopApi } from './shop';
+
+export type StartupFailure = 'newer_database' | 'open_failed';
+
+export type StartupResult = { context: AppContext; store: AppStore } | { failure: StartupFailure };
+
+/** Opens the database and reads the shop, so the first frame after the splash is the right screen. */
+export async function startApp(services: Services): Promise<StartupResult> {
+  try {
+    const context = await loadAppContext(services);
+    const store = createStore(context);
+    await store.dispatch(shopApi.endpoints.getShop.initiate()).unwrap();
+    return { context, store };
+  } catch (error) {
+    return { failure: error instanceof NewerDatabaseError ? 'newer_database' : 'open_failed' };
+  }
+}
