@@ -1,0 +1,44 @@
+import type { ReactNode } from 'react';
+import { Text, View } from 'react-native';
+
+import { useFormatters } from '../hooks/useFormatters';
+import { colors, type ColorName } from '../theme/colors';
+
+interface AmountRowProps {
+  label: string;
+  amount: number;
+  color?: ColorName;
+  /** The closing row of a sum. */
+  isEmphasized?: boolean;
+}
+
+export function AmountRow({
+  label,
+  amount,
+  color = 'ink',
+  isEmphasized,
+}: AmountRowProps): ReactNode {
+  const { formatMoney } = useFormatters();
+  const amountText = formatMoney(amount);
+  return (
+    <View
+      accessible
+      role="group"
+      aria-label={`${label} ${amountText}`}
+      className="flex-row items-baseline justify-between gap-3"
+    >
+      <Text
+        className={`flex-1 ${isEmphasized ? 'text-base font-bold text-ink' : 'text-sm text-ink-soft'}`}
+      >
+        {label}
+      </Text>
+      <Text
+        maxFontSizeMultiplier={1.4}
+        className={isEmphasized ? 'text-xl font-bold' : 'text-sm font-semibold'}
+        style={{ color: colors[color] }}
+      >
+        {amountText}
+      </Text>
+    </View>
+  );
+}

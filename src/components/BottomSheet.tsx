@@ -1,0 +1,89 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ScrollView, Text, View } from 'react-native';
+import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
+import Modal from 'react-native-modal';
+import { useSafeAreaFrame, useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { IconButton } from './IconButton';
+
+const ANIMATION_DURATION_MS = 220;
+
+interface BottomSheetProps {
+  isVisible: boolean;
+  title: string;
+  onClose: () => void;
+  /** Called after the closing animation. iOS presents another sheet or picker only after it. */
+  onHidden?: () => void;
+  /** Stays between the title and the scrolling content, such as a search field. */
+  header?: ReactNode;
+  /** Stays below the scrolling content and above the keyboard. */
+  footer?: ReactNode;
+  /** Keeps the full height, for content whose length changes while the user types. */
+  isFullHeight?: boolean;
+  /** Mounted on each opening, so state inside starts afresh. */
+  children: ReactNode;
+}
+
+export function BottomSheet({
+  isVisible,
+  title,
+  onClose,
+  onHidden,
+  header,
+  footer,
+  isFullHeight = false,
+  children,
+}: BottomSheetProps): ReactNode {
+  const { t } = useTranslation();
+  const insets = useSafeAreaInsets();
+  const frame = useSafeAreaFrame();
+  return (
+    <Modal
+      isVisible={isVisible}
+      aria-label={title}
+      onBackdropPress={onClose}
+      onBackButtonPress={onClose}
+      onModalHide={onHidden}
+      animationInTiming={ANIMATION_DURATION_MS}
+      animationOutTiming={ANIMATION_DURATION_MS}
+      backdropTransitionInTiming={ANIMATION_DURATION_MS}
+      backdropTransitionOutTiming={ANIMATION_DURATION_MS}
+      backdropOpacity={0.45}
+      deviceHeight={frame.height}
+      statusBarTranslucent
+      style={{ margin: 0 }}
+    >
+      <KeyboardAvoidingView
+        behavior="padding"
+        keyboardVerticalOffset={-insets.bottom}
+        pointerEvents="box-none"
+        style={{ flex: 1, justifyContent: 'flex-end', paddingTop: insets.top + 24 }}
+      >
+        <View
+          className={`shrink rounded-t-3xl bg-surface ${isFullHeight ? 'grow' : ''}`}
+          style={{ paddingBottom: insets.bottom }}
+        >
+          <View className="flex-row items-center gap-2 pb-1 pl-4 pr-2 pt-3">
+            <Text
+              role="heading"
+              maxFontSizeMultiplier={1.5}
+              className="flex-1 text-lg font-bold text-ink"
+            >
+              {title}
+            </Text>
+            <IconButton icon="close" color="muted" label={t('common.close')} onPress={onClose} />
+          </View>
+          {header ? <View className="px-4 pb-2">{header}</View> : null}
+          <ScrollView
+            keyboardShouldPersistTaps="handled"
+            contentContainerClassName="gap-4 px-4 pb-4 pt-1"
+          >
+            {children}
+          </ScrollView>
+          {footer ? <View className="flex-row gap-3 px-4 pb-4">{footer}</View> : null}
+        </View>
+      </KeyboardAvoidingView>
+    </Modal>
+  );
+}

@@ -1,0 +1,20 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+
+/** `fraction` runs from 0 to 1. `label` is the accessibility label. */
+export function ProgressBar({ fraction, label }: { fraction: number; label: string }): ReactNode {
+  const percent = Math.round(Math.min(1, Math.max(0, fraction)) * 100);
+  return (
+    <View
+      accessible
+      role="progressbar"
+      aria-label={label}
+      aria-valuemin={0}
+      aria-valuemax={100}
+      aria-valuenow={percent}
+      className="h-2 overflow-hidden rounded-full bg-line"
+    >
+      <View className="h-2 rounded-full bg-accent" style={{ width: `${percent}%` }} />
+    </View>
+  );
+}
