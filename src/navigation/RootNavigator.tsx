@@ -1,0 +1,41 @@
+import { DefaultTheme, NavigationContainer, type Theme } from '@react-navigation/native';
+import type { ReactNode } from 'react';
+
+import { QueryBoundary } from '../components/QueryBoundary';
+import { Screen } from '../components/Screen';
+import { DEFAULT_CURRENCY } from '../domain/shop';
+import { CurrencyContext } from '../hooks/useFormatters';
+import { ShopContext } from '../hooks/useShop';
+import { useGetShopQuery } from '../store/shop';
+import { colors } from '../theme/colors';
+import { ONBOARDING_SCREENS } from './onboardingScreens';
+import { OWNER_SCREENS } from './ownerScreens';
+import { navigationRef, Stack } from './stack';
+
+const THEME: Theme = {
+  ...DefaultTheme,
+  colors: { ...DefaultTheme.colors, primary: colors.accent, background: colors.canvas },
+};
+
+export function RootNavigator(): ReactNode {
+  const shopQuery = useGetShopQuery();
+  const shop = shopQuery.data;
+  if (shop === undefined) {
+    return (
+      <Screen layout="fill">
+        <QueryBoundary query={shopQuery}>{() => null}</QueryBoundary>
+      </Screen>
+    );
+  }
+  return (
+    <ShopContext value={shop}>
+      <CurrencyContext value={shop?.currency ?? DEFAULT_CURRENCY}>
+        <NavigationContainer ref={navigationRef} theme={THEME} documentTitle={{ enabled: false }}>
+          <Stack.Navigator screenOptions={{ headerShown: false }}>
+            {shop ? OWNER_SCREENS : ONBOARDING_SCREENS}
+          </Stack.Navigator>
+        </NavigationContainer>
+      </CurrencyContext>
+    </ShopContext>
+  );
+}

@@ -1,0 +1,110 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { Button } from '../../components/Button';
+import { IconButton } from '../../components/IconButton';
+import { LineFlowers } from '../../components/LineFlowers';
+import { NextStatusButton } from '../../components/NextStatusButton';
+import { OrderProgress } from '../../components/OrderProgress';
+import { Screen } from '../../components/Screen';
+import { Section } from '../../components/Section';
+import { StackHeader } from '../../components/StackHeader';
+import { TextButton } from '../../components/TextButton';
+import { formatOrderNumber } from '../../domain/order';
+import type { OrderDetail } from '../../domain/orderDetail';
+import { isOpenStatus } from '../../domain/status';
+import { PaymentSection } from '../payments/PaymentSection';
+import { ActivityLog } from './ActivityLog';
+import { CustomerCard } from './CustomerCard';
+import { FeedbackSection } from './FeedbackSection';
+import { useOrderActions } from './useOrderActions';
+import { useOrderMenu } from './useOrderMenu';
+
+export function OrderDetailView({ detail }: { detail: OrderDetail }): ReactNode {
+  const { t } = useTranslation();
+  const { order, status } = detail;
+  const actions = useOrderActions(detail);
+  const openMenu = useOrderMenu(detail, actions);
+
+  const header = (
+    <StackHeader
+      title={t('orderDetail.title', { number: formatOrderNumber(order) })}
+      actions={
+        <>
+          <IconButton
+            icon="create-outline"
+            label={t('orderDetail.editOrder')}
+            onPress={actions.editOrder}
+          />
+          <IconButton icon="ellipsis-horizontal" label={t('common.more')} onPress={openMenu} />
+        </>
+      }
+    >
+      <OrderProgress
+        order={{ ...order, status }}
+        closedAt={order.cancelledAt ?? order.deliveredAt}
+        onAdvance={actions.advanceOrder}
+        onStepBack={actions.stepOrderBack}
+      />
+    </StackHeader>
+  );
+
+  const footer = (
+    <>
+      {status !== 'cancelled' && (
+        <Button
+          label={t('orderDetail.invoice')}
+          icon="qr-code-outline"
+          variant="secondary"
+          onPress={actions.openInvoice}
+        />
+      )}
+      <NextStatusButton
+        status={status}
+        fulfilment={order.fulfilment}
+        onPress={actions.advanceOrder}
+      />
+      {status === 'delivered' && (
+        <Button
+          label={t('orderDetail.orderAgain')}
+          className="flex-1"
+          onPress={actions.repeatOrder}
+        />
+      )}
+      {status === 'cancelled' && (
+        <Button label={t('orderDetail.reopen')} className="flex-1" onPress={actions.reopenOrder} />
+      )}
+    </>
+  );
+
+  return (
+    <Screen header={header} footer={footer}>
+      <CustomerCard detail={detail} />
+      <PaymentSection detail={detail} />
+      {order.pricing.lines.some((line) => line.flowers.length > 0) && (
+        <Section title={t('orderDetail.flowersSection')}>
+          <LineFlowers lines={order.pricing.lines} />
+        </Section>
+      )}
+      <FeedbackSection order={order} />
+      <ActivityLog detail={detail} />
+      <View className="flex-row flex-wrap justify-center gap-x-8">
+        {isOpenStatus(status) && (
+          <TextButton
+            label={t('payments.cancelOrder')}
+            icon="close-circle-outline"
+            color="ink-soft"
+            onPress={actions.cancelOrder}
+          />
+        )}
+        <TextButton
+          label={t('orderDetail.deleteOrder')}
+          icon="trash-outline"
+          color="danger"
+          onPress={actions.deleteOrder}
+        />
+      </View>
+    </Screen>
+  );
+}

@@ -1,0 +1,68 @@
+import { useNavigation } from '@react-navigation/native';
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ScrollView } from 'react-native';
+
+import { EmptyState } from '../../components/EmptyState';
+import { FloatingButton } from '../../components/FloatingButton';
+import { IconButton } from '../../components/IconButton';
+import { QueryBoundary } from '../../components/QueryBoundary';
+import { Screen } from '../../components/Screen';
+import { TabHeader } from '../../components/TabHeader';
+import { DEFAULT_TODAY_FILTER } from '../../domain/today';
+import { useFormatters } from '../../hooks/useFormatters';
+import { useShop } from '../../hooks/useShop';
+import { useTodayStart } from '../../store/hooks';
+import { useGetTodayQuery } from '../../store/orders';
+import { TodayList } from './TodayList';
+
+export function TodayScreen(): ReactNode {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { formatDay } = useFormatters();
+  const shop = useShop();
+  const dayStart = useTodayStart();
+  const [filter, setFilter] = useState(DEFAULT_TODAY_FILTER);
+  const todayQuery = useGetTodayQuery({ ...filter, dayStart });
+
+  const banners = null;
+
+  return (
+    <Screen
+      layout="fill"
+      header={
+        <TabHeader
+          title={t('today.title')}
+          subtitle={`${formatDay(dayStart)} · ${shop.name}`}
+          actions={
+            <>
+              <IconButton
+                icon="settings-outline"
+                variant="outlined"
+                label={t('settings.title')}
+                onPress={() => navigation.navigate('Settings')}
+              />
+            </>
+          }
+        />
+      }
+    >
+      <QueryBoundary query={todayQuery}>
+        {(today) =>
+          today.hasOrders ? (
+            <TodayList today={today} filter={filter} onChangeFilter={setFilter} banners={banners} />
+          ) : (
+            <ScrollView contentContainerClassName="grow gap-3 p-4 pb-16">
+              {banners}
+              <EmptyState title={t('today.emptyTitle')} message={t('today.emptyMessage')} />
+            </ScrollView>
+          )
+        }
+      </QueryBoundary>
+      <FloatingButton
+        label={t('common.newOrder')}
+        onPress={() => navigation.navigate('OrderWizard')}
+      />
+    </Screen>
+  );
+}
