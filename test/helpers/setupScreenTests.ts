@@ -1,0 +1,44 @@
+import { configure } from '@testing-library/react-native';
+import { format } from 'node:util';
+
+jest.mock('react-native-worklets', () => jest.requireActual('react-native-worklets/src/mock'));
+jest.mock('react-native-keyboard-controller', () =>
+  jest.requireActual('react-native-keyboard-controller/jest'),
+);
+jest.mock(
+  'react-native-safe-area-context',
+  () => jest.requireActual('react-native-safe-area-context/jest/mock').default,
+);
+
+// Jest has no layout pass. These sizes make FlashList draw the first 40 rows of a list.
+jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => ({
+  ...jest.requireActual('@shopify/flash-list/dist/recyclerview/utils/measureLayout'),
+  measureParentSize: () => ({ x: 0, y: 0, width: 390, height: 4000 }),
+  measureFirstChildLayout: () => ({ x: 0, y: 0, width: 390, height: 4000 }),
+  measureItemLayout: () => ({ x: 0, y: 0, width: 390, height: 100 }),
+}));
+
+configure({ asyncUtilTimeout: 15_000 });
+
+/** react-native-toast-notifications still imports React Native's deprecated SafeAreaView. */
+const TOAST_LIBRARY_WARNING = 'SafeAreaView has been deprecated';
+
+let warnings: string[] = [];
+
+beforeEach(() => {
+  // SQLite results and timers update the screens outside act(), as they do on a phone.
+  Object.assign(globalThis, { IS_REACT_ACT_ENVIRONMENT: false });
+  for (const method of ['warn', 'error'] as const) {
+    jest
+      .spyOn(console, method)
+      .mockImplementation((...args) => void warnings.push(format(...args)));
+  }
+});
+
+afterEach(() => {
+  const unexpectedWarnings = warnings.filter(
+    (warning) => !warning.startsWith(TOAST_LIBRARY_WARNING),
+  );
+  warnings = [];
+  expect(unexpectedWarnings).toEqual([]);
+});
