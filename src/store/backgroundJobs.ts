@@ -1,0 +1,30 @@
+import type { Services } from '../services/services';
+import { loadAppContext, type AppContext } from './appContext';
+
+/** Work that the system runs now and then while the app is closed. iOS allows it little time. */
+export type BackgroundJob = (context: AppContext) => Promise<unknown>;
+
+const BACKGROUND_JOBS: BackgroundJob[] = [];
+
+/** An entry point calls this at module scope, since a background launch mounts no component. */
+export function defineBackgroundTask(services: Services): void {
+  services.backgroundTaskScheduler.defineTask(async () =>
+    runBackgroundJobs(await loadAppContext(services), BACKGROUND_JOBS),
+  );
+}
+
+/** Runs `jobs` in order. A failure is thrown only after the remaining jobs have run. */
+export async function runBackgroundJobs(
+  context: AppContext,
+  jobs: readonly BackgroundJob[],
+): Promise<void> {
+  const errors: unknown[] = [];
+  for (const runJob of jobs) {
+    await runJob(context).catch((error: unknown) => errors.push(error));
+  }
+  if (errors.length > 0) {
+    throw new Error(`${errors.length} of ${jobs.length} background jobs failed.`, {
+      cause: errors[0],
+    });
+  }
+}
