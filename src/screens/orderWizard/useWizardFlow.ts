@@ -1,0 +1,116 @@
+import { useFocusEffect } from '@react-navigation/native';
+import { useCallback, useRef, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { BackHandler, Platform } from 'react-native';
+
+import {
+  WIZARD_STEPS,
+  type DraftUpdate,
+  type OrderDraft,
+  type WizardStep,
+} from '../../domain/orderDraft/draft';
+import { removeBlankLines } from '../../domain/orderDraft/lines';
+import { createOrderInput, type OrderInput } from '../../domain/orderDraft/orderInput';
+import { validateDraft, type DraftError } from '../../domain/orderDraft/validation';
+import { useInputContext } from '../../hooks/useInputContext';
+import { useToast } from '../../hooks/useToast';
+import type { DraftForm } from './DraftFormContext';
+import { useCustomerCheck } from './useCustomerCheck';
+
+export type SaveOrder = (input: OrderInput) => Promise<void>;
+
+interface WizardFlow extends Pick<DraftForm, 'getError' | 'focusRequest'> {
+  isSaving: boolean;
+  showStep(step: WizardStep): void;
+  /** Shows `nextStep` if the current step is valid. */
+  advanceTo(nextStep: WizardStep): Promise<void>;
+  /** Calls `saveOrder` if every step is valid, and otherwise shows the first error. */
+  submitDraft(saveOrder: SaveOrder): Promise<void>;
+}
+
+/** Moves between steps and validates. A field shows its error only once it has been refused. */
+export function useWizardFlow(
+  draft: OrderDraft,
+  updateDraft: (update: DraftUpdate) => void,
+): WizardFlow {
+  const { t } = useTranslation();
+  const toast = useToast();
+  const settleCustomer = useCustomerCheck();
+  const context = { ...useInputContext(), depositExceedsTotalMessage: t('wizard.depositTooLarge') };
+  const [refusedPaths, setRefusedPaths] = useState<string[]>([]);
+  const [focusRequest, setFocusRequest] = useState<DraftForm['focusRequest']>(null);
+  const [isSaving, setIsSaving] = useState(false);
+  const isRunningRef = useRef(false);
+  const errors = refusedPaths.length > 0 ? validateDraft(draft, context) : [];
+
+  const showStep = useCallback(
+    (step: WizardStep) => {
+      setFocusRequest(null);
+      updateDraft((current) => ({ ...current, step }));
+    },
+    [setFocusRequest, updateDraft],
+  );
+  useAndroidBack(WIZARD_STEPS[WIZARD_STEPS.indexOf(draft.step) - 1], showStep);
+
+  /** Returns the tidied draft if `steps` are valid, and otherwise null. */
+  async function checkSteps(steps: readonly WizardStep[]): Promise<OrderDraft | null> {
+    const settledDraft = steps.includes('customer') ? await settleCustomer(draft) : draft;
+    if (!settledDraft) return null;
+    const checkedDraft = removeBlankLines(settledDraft);
+    const stepErrors = validateDraft(checkedDraft, context).filter(({ step }) =>
+      steps.includes(step),
+    );
+    const firstError: DraftError | undefined = stepErrors[0];
+    updateDraft(() => ({ ...checkedDraft, step: firstError?.step ?? checkedDraft.step }));
+    setRefusedPaths(stepErrors.map(({ path }) => path));
+    setFocusRequest(firstError ? { path: firstError.path } : null);
+    return firstError ? null : checkedDraft;
+  }
+
+  /** Ignores a second tap while `action` runs. */
+  async function runExclusively(action: () => Promise<void>): Promise<void> {
+    if (isRunningRef.current) return;
+    isRunningRef.current = true;
+    await toast.runOrShowError(action);
+    isRunningRef.current = false;
+    setIsSaving(false);
+  }
+
+  return {
+    isSaving,
+    focusRequest,
+    showStep,
+    getError: (path) =>
+      refusedPaths.includes(path)
+        ? errors.find((error) => error.path === path)?.message
+        : undefined,
+    advanceTo: (nextStep) =>
+      runExclusively(async () => {
+        if (await checkSteps([draft.step])) showStep(nextStep);
+      }),
+    submitDraft: (saveOrder) =>
+      runExclusively(async () => {
+        const validDraft = await checkSteps(WIZARD_STEPS);
+        if (!validDraft) return;
+        setIsSaving(true);
+        await saveOrder(createOrderInput(validDraft, context));
+      }),
+  };
+}
+
+/** Android's back button goes to `previousStep`, and leaves the wizard from the first step. */
+function useAndroidBack(
+  previousStep: WizardStep | undefined,
+  showStep: (step: WizardStep) => void,
+): void {
+  useFocusEffect(
+    useCallback(() => {
+      if (Platform.OS !== 'android' || !previousStep) return undefined;
+      const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
+        showStep(previousStep);
+        return true;
+      });
+      return () => subscription.remove();
+    }, [previousStep, showStep]),
+  );
+}
