@@ -1,0 +1,53 @@
+import type { ReactNode } from 'react';
+import { useWindowDimensions } from 'react-native';
+import { Gesture, GestureDetector } from 'react-native-gesture-handler';
+import Animated, {
+  clamp,
+  useAnimatedStyle,
+  useSharedValue,
+  withTiming,
+} from 'react-native-reanimated';
+
+const MAX_SCALE = 4;
+const DOUBLE_TAP_SCALE = 2.5;
+
+/** Zooms its content by pinch or double tap, and pans it while zoomed. */
+export function ZoomableView({ children }: { children: ReactNode }): ReactNode {
+  const { width, height } = useWindowDimensions();
+  const scale = useSharedValue(1);
+  const offsetX = useSharedValue(0);
+  const offsetY = useSharedValue(0);
+
+  function limitOffset(offset: number, length: number): number {
+    'worklet';
+    const maxOffset = (length * (scale.get() - 1)) / 2;
+    return clamp(offset, -maxOffset, maxOffset);
+  }
+
+  const gesture = Gesture.Simultaneous(
+    Gesture.Pinch().onChange(({ scaleChange }) => {
+      scale.set(clamp(scale.get() * scaleChange, 1, MAX_SCALE));
+    }),
+    Gesture.Pan().onChange(({ changeX, changeY }) => {
+      offsetX.set(limitOffset(offsetX.get() + changeX, width));
+      offsetY.set(limitOffset(offsetY.get() + changeY, height));
+    }),
+    Gesture.Tap()
+      .numberOfTaps(2)
+      .onEnd(() => scale.set(withTiming(scale.get() > 1 ? 1 : DOUBLE_TAP_SCALE))),
+  );
+
+  const zoomStyle = useAnimatedStyle(() => ({
+    transform: [
+      { translateX: limitOffset(offsetX.get(), width) },
+      { translateY: limitOffset(offsetY.get(), height) },
+      { scale: scale.get() },
+    ],
+  }));
+
+  return (
+    <GestureDetector gesture={gesture}>
+      <Animated.View style={[{ flex: 1 }, zoomStyle]}>{children}</Animated.View>
+    </GestureDetector>
+  );
+}
