@@ -1,0 +1,46 @@
+import { defineMessages } from '../defineMessages';
+
+export const shopping = defineMessages({
+  en: {
+    title: 'Shopping list',
+    window: { today: 'Today', tomorrow: 'Tomorrow', week: '7 days' },
+    share: 'Share the list',
+    progress: '{{boughtCount}} of {{rowCount}} bought',
+    stemCount_one: '{{stems}} stem',
+    stemCount_other: '{{stems}} stems',
+    toBuy: 'To buy',
+    bought: 'Bought',
+    shortfall: 'Bought {{boughtStems}} · {{missingStems}} more needed',
+    showOrders: 'Orders with {{name}}',
+    flowerlessNotice_one: '{{count}} order lists no flowers, so it isn’t counted here.',
+    flowerlessNotice_other: '{{count}} orders list no flowers, so they aren’t counted here.',
+    flowerlessAction: 'View',
+    flowerlessTitle: 'Orders with no flowers',
+    emptyTitle: {
+      today: 'Nothing to buy for today',
+      tomorrow: 'Nothing to buy for tomorrow',
+      week: 'Nothing to buy for the next 7 days',
+    },
+    emptyMessage: 'The flowers of New and In progress orders add up here.',
+  },
+  vi: {
+    title: 'Hoa cần mua',
+    window: { today: 'Hôm nay', tomorrow: 'Ngày mai', week: '7 ngày' },
+    share: 'Chia sẻ danh sách',
+    progress: 'Đã mua {{boughtCount}}/{{rowCount}} loại',
+    stemCount_other: '{{stems}} cành',
+    toBuy: 'Cần mua',
+    bought: 'Đã mua',
+    shortfall: 'Đã mua {{boughtStems}} · thiếu {{missingStems}}',
+    showOrders: 'Các đơn có {{name}}',
+    flowerlessNotice_other: '{{count}} đơn chưa ghi loại hoa nên chưa được tính ở đây.',
+    flowerlessAction: 'Xem',
+    flowerlessTitle: 'Đơn chưa ghi loại hoa',
+    emptyTitle: {
+      today: 'Hôm nay không cần mua hoa',
+      tomorrow: 'Ngày mai không cần mua hoa',
+      week: '7 ngày tới không cần mua hoa',
+    },
+    emptyMessage: 'Hoa của các đơn Mới và Đang làm sẽ được cộng lại ở đây.',
+  },
+});

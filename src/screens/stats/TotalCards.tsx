@@ -1,0 +1,146 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Text, useWindowDimensions, View } from 'react-native';
+import { useSafeAreaFrame } from 'react-native-safe-area-context';
+
+import { Card } from '../../components/Card';
+import { Icon, type IconName } from '../../components/Icon';
+import { IconBadge, type BadgeTone } from '../../components/IconBadge';
+import { formatCount } from '../../domain/money';
+import { computePercentChange, type Stats } from '../../domain/stats';
+import { useFormatters } from '../../hooks/useFormatters';
+import { colors } from '../../theme/colors';
+
+interface Total {
+  label: string;
+  icon: IconName;
+  tone: BadgeTone;
+  value: number;
+  previousValue: number;
+  formatValue: (value: number) => string;
+  /** True for a figure whose increase is bad news. */
+  isLiability?: boolean;
+}
+
+const MAX_FONT_SCALE = 1.4;
+/** An average character of a bold 18 pt amount. */
+const CHARACTER_WIDTH = 9.6;
+/** The screen's padding, the gap, and both cards' borders and padding. */
+const TWO_COLUMN_SPACING = 32 + 12 + 4 * 13;
+
+export function TotalCards({ stats: { totals, previousTotals } }: { stats: Stats }): ReactNode {
+  const { t } = useTranslation();
+  const { formatMoney, language } = useFormatters();
+  const cards: Total[] = [
+    {
+      label: t('stats.revenue'),
+      icon: 'trending-up',
+      tone: 'accent',
+      value: totals.revenue,
+      previousValue: previousTotals.revenue,
+      formatValue: formatMoney,
+    },
+    {
+      label: t('stats.orders'),
+      icon: 'receipt-outline',
+      tone: 'approval',
+      value: totals.orderCount,
+      previousValue: previousTotals.orderCount,
+      formatValue: (count) => formatCount(count, language),
+    },
+    {
+      label: t('stats.collected'),
+      icon: 'wallet-outline',
+      tone: 'paid',
+      value: totals.collected,
+      previousValue: previousTotals.collected,
+      formatValue: formatMoney,
+    },
+    {
+      label: t('stats.outstanding'),
+      icon: 'time-outline',
+      tone: 'due',
+      value: totals.outstanding,
+      previousValue: previousTotals.outstanding,
+      formatValue: formatMoney,
+      isLiability: true,
+    },
+  ];
+  // An amount is never cut off or wrapped: the cards stack when the longest one does not fit.
+  const fontScale = Math.min(useWindowDimensions().fontScale, MAX_FONT_SCALE);
+  const maxLength = Math.max(...cards.map((card) => card.formatValue(card.value).length));
+  const columnWidth = (useSafeAreaFrame().width - TWO_COLUMN_SPACING) / 2;
+  const isStacked = maxLength * CHARACTER_WIDTH * fontScale > columnWidth;
+
+  return (
+    <View className="flex-row flex-wrap gap-3">
+      {cards.map((card) => (
+        <View key={card.label} className={isStacked ? 'w-full' : 'grow basis-2/5'}>
+          <TotalCard total={card} isWide={isStacked} />
+        </View>
+      ))}
+    </View>
+  );
+}
+
+function TotalCard({ total, isWide }: { total: Total; isWide: boolean }): ReactNode {
+  const { t } = useTranslation();
+  const valueText = total.formatValue(total.value);
+  const previous = total.formatValue(total.previousValue);
+  const percent = computePercentChange(total.value, total.previousValue);
+  const comparison = percent
+    ? t(percent > 0 ? 'stats.increase' : 'stats.decrease', { percent: Math.abs(percent), previous })
+    : t('stats.previousValue', { previous });
+  const figure = (
+    <View className={isWide ? 'flex-1' : ''}>
+      <Text maxFontSizeMultiplier={MAX_FONT_SCALE} className="text-lg font-bold text-ink">
+        {valueText}
+      </Text>
+      <Text className="text-sm text-muted">{total.label}</Text>
+    </View>
+  );
+  return (
+    <Card isPadded={false} className="grow">
+      <View
+        accessible
+        role="group"
+        aria-label={`${total.label} ${valueText}. ${comparison}`}
+        className="gap-2 p-3"
+      >
+        <View className="flex-row items-center justify-between gap-3">
+          <IconBadge icon={total.icon} tone={total.tone} />
+          {isWide && figure}
+          {percent !== null && <PercentChange percent={percent} isLiability={total.isLiability} />}
+        </View>
+        {!isWide && figure}
+      </View>
+    </Card>
+  );
+}
+
+function PercentChange({
+  percent,
+  isLiability = false,
+}: {
+  percent: number;
+  isLiability?: boolean;
+}): ReactNode {
+  const { language } = useFormatters();
+  const isFavorable = isLiability ? percent < 0 : percent > 0;
+  // Red is kept for late and destructive.
+  const color = isFavorable ? 'paid' : 'ink-soft';
+  return (
+    <View className="flex-row items-center gap-0.5">
+      {percent !== 0 && (
+        <Icon name={percent > 0 ? 'caret-up' : 'caret-down'} size={14} color={color} />
+      )}
+      <Text
+        maxFontSizeMultiplier={1.3}
+        className="text-xs font-bold"
+        style={{ color: colors[color] }}
+      >
+        {formatCount(Math.abs(percent), language)}%
+      </Text>
+    </View>
+  );
+}
