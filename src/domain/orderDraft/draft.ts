@@ -1,3 +1,4 @@
+import type { OrderDetails } from '../chat/orderDetails';
 import type { Customer } from '../customer';
 import type { DeviceSetting } from '../deviceSetting';
 import type { Language } from '../language';
@@ -27,6 +28,8 @@ export interface OrderDraft {
   /** Chosen with the draft, so a repeated submission writes one order. */
   orderId: string;
   step: WizardStep;
+  /** What the last scanned or pasted chat says. */
+  chatDetails: OrderDetails | null;
 
   /** The stored customer whom the name and phone belong to, or null for a new customer. */
   selectedCustomer: Pick<Customer, 'id' | 'phone'> | null;
@@ -37,6 +40,8 @@ export interface OrderDraft {
 
   lines: DraftLine[];
   samplePhotoId: string | null;
+  /** The flower names recognised in the sample photo. Null until recognition has finished. */
+  recognizedFlowers: string[] | null;
 
   fulfilment: Fulfilment;
   dueAt: number;
@@ -79,12 +84,14 @@ export function createBlankDraft(orderId: string, now: number): OrderDraft {
   return {
     orderId,
     step: 'customer',
+    chatDetails: null,
     selectedCustomer: null,
     customerName: '',
     customerPhone: '',
     confirmedPhone: null,
     lines: [BLANK_LINE],
     samplePhotoId: null,
+    recognizedFlowers: null,
     fulfilment: 'delivery',
     dueAt: suggestDueTime(now),
     isDueTimeChosen: false,
@@ -125,7 +132,8 @@ export function hasDraftContent(draft: OrderDraft): boolean {
     draft.deposit,
     draft.note,
   ];
-  return !texts.every(isBlank) || !draft.lines.every(isBlankLine) || draft.samplePhotoId !== null;
+  const hasCapture = draft.chatDetails !== null || draft.samplePhotoId !== null;
+  return hasCapture || !texts.every(isBlank) || !draft.lines.every(isBlankLine);
 }
 
 /** Returns the text of a money field. Zero is blank, so the user types without deleting first. */

@@ -1,4 +1,4 @@
-import { getFlowerKey } from '../flowers';
+import { getFlowerKey, matchFlowerName } from '../flowers';
 import { MAX_FLOWERS_PER_LINE, MAX_LINE_COUNT } from '../limits';
 import type { OrderLine } from '../order';
 import { foldText } from '../text';
@@ -86,15 +86,30 @@ export function addProduct(
   }));
 }
 
-/** Returns the index of the flower that shares a shopping-list row with `name`, or -1. */
+/** Returns the index of the flower `name`, or -1. A name without a colour matches any colour. */
 export function findFlower(line: DraftLine, name: string): number {
-  const flowerKey = getFlowerKey(name);
-  return line.flowers.findIndex((flower) => getFlowerKey(flower.name) === flowerKey);
+  const { flowerId, colorId } = matchFlowerName(name);
+  const isAnyColor = flowerId !== null && colorId === null;
+  return line.flowers.findIndex((flower) =>
+    isAnyColor
+      ? matchFlowerName(flower.name).flowerId === flowerId
+      : isSameFlower(flower.name, name),
+  );
 }
 
 export function addFlower(line: DraftLine, name: string): DraftLine {
-  if (line.flowers.length >= MAX_FLOWERS_PER_LINE || findFlower(line, name) !== -1) return line;
+  const isListed = line.flowers.some((flower) => isSameFlower(flower.name, name));
+  if (isListed || line.flowers.length >= MAX_FLOWERS_PER_LINE) return line;
   return { ...line, flowers: [...line.flowers, { name, stems: '1' }] };
+}
+
+export function toggleFlower(line: DraftLine, name: string): DraftLine {
+  const flowerIndex = findFlower(line, name);
+  return flowerIndex === -1 ? addFlower(line, name) : removeFlower(line, flowerIndex);
+}
+
+function isSameFlower(firstName: string, secondName: string): boolean {
+  return getFlowerKey(firstName) === getFlowerKey(secondName);
 }
 
 export function updateFlower(

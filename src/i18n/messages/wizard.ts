@@ -18,6 +18,7 @@ export const wizard = defineMessages({
       resumed: 'Continuing your unfinished order.',
       startOver: 'Start over',
       discard: 'Discard draft',
+      confirmDiscard: 'Yes, discard it',
       discardTitle: 'Discard this draft?',
       discardMessage:
         'The customer, products and everything else you entered for this order will be lost.',
@@ -115,6 +116,7 @@ export const wizard = defineMessages({
       resumed: 'Bạn đang nhập tiếp đơn còn dở.',
       startOver: 'Nhập lại',
       discard: 'Bỏ bản nháp',
+      confirmDiscard: 'Bỏ luôn',
       discardTitle: 'Bỏ bản nháp này?',
       discardMessage: 'Khách, sản phẩm và mọi thứ đã nhập cho đơn này sẽ mất.',
       unfinishedTitle: 'Bạn còn một đơn nhập dở',

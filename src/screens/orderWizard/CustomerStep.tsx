@@ -5,19 +5,21 @@ import { View, type TextInput } from 'react-native';
 import { PhoneField } from '../../components/PhoneField';
 import { setCustomerName } from '../../domain/orderDraft/customer';
 import { hasDraftContent } from '../../domain/orderDraft/draft';
+import { ChatCapture } from './ChatCapture';
 import { CustomerSuggestions, SelectedCustomer } from './CustomerSuggestions';
 import { DraftField } from './DraftField';
 import { useDraftForm } from './DraftFormContext';
 
 export function CustomerStep(): ReactNode {
   const { t } = useTranslation();
-  const { draft, updateDraft, setFields } = useDraftForm();
+  const { draft, updateDraft, setFields, editedOrder } = useDraftForm();
   const [searchField, setSearchField] = useState<'phone' | 'name' | null>(null);
   const nameRef = useRef<TextInput>(null);
   const { selectedCustomer } = draft;
 
   return (
     <>
+      {!editedOrder && <ChatCapture />}
       <View className="gap-2">
         <DraftField
           path="customerPhone"

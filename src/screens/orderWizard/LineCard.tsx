@@ -11,11 +11,12 @@ import { removeLine, updateLine } from '../../domain/orderDraft/lines';
 import { DraftField } from './DraftField';
 import { useDraftForm, type LineProps } from './DraftFormContext';
 import { FlowerList } from './FlowerList';
+import { SamplePhoto } from './SamplePhoto';
 
 export function LineCard({ line, lineIndex }: LineProps): ReactNode {
   const { t } = useTranslation();
   const dialog = useDialog();
-  const { draft, updateDraft } = useDraftForm();
+  const { draft, updateDraft, editedOrder } = useDraftForm();
   const priceRef = useRef<TextInput>(null);
   const lineNumber = lineIndex + 1;
 
@@ -84,6 +85,7 @@ export function LineCard({ line, lineIndex }: LineProps): ReactNode {
           onChangeText={(unitPrice) => setLineFields({ unitPrice })}
         />
       </View>
+      {lineIndex === 0 && !editedOrder && <SamplePhoto line={line} lineIndex={lineIndex} />}
       <FlowerList line={line} lineIndex={lineIndex} />
     </Card>
   );

@@ -63,7 +63,7 @@ export function NewOrderForm({ draft, isResumed, dayStart }: NewOrderFormProps):
     const isConfirmed = await dialog.askConfirmation({
       title: t('wizard.draft.discardTitle'),
       message: t('wizard.draft.discardMessage'),
-      confirmLabel: t('wizard.draft.discard'),
+      confirmLabel: t('wizard.draft.confirmDiscard'),
       cancelLabel: t('common.keepEditing'),
       isDestructive: true,
     });
