@@ -1,16 +1,23 @@
 import type { Services } from '../services/services';
 import { loadAppContext, type AppContext } from './appContext';
+import { reconcileReminders } from './reminders/reconcileReminders';
 
 /** Work that the system runs now and then while the app is closed. iOS allows it little time. */
 export type BackgroundJob = (context: AppContext) => Promise<unknown>;
 
-const BACKGROUND_JOBS: BackgroundJob[] = [];
+const refreshReminders: BackgroundJob = (context) => reconcileReminders(context, 'all');
+
+/** Reminders come last, so that they include the changes that the other jobs fetched. */
+const BACKGROUND_JOBS: BackgroundJob[] = [refreshReminders];
 
 /** An entry point calls this at module scope, since a background launch mounts no component. */
 export function defineBackgroundTask(services: Services): void {
   services.backgroundTaskScheduler.defineTask(async () =>
     runBackgroundJobs(await loadAppContext(services), BACKGROUND_JOBS),
   );
+  services.widgetPublisher.defineRefreshTask(async () => {
+    await refreshReminders(await loadAppContext(services));
+  });
 }
 
 /** Runs `jobs` in order. A failure is thrown only after the remaining jobs have run. */

@@ -35,7 +35,7 @@ export function createFakeNotificationScheduler(clock: Clock): FakeNotificationS
   let launchTarget: NavigationTarget | null = null;
 
   const scheduler: FakeNotificationScheduler = {
-    permission: 'requestable',
+    permission: 'granted',
     promptAnswer: 'granted',
     promptCount: 0,
     isFailing: false,
