@@ -104,6 +104,7 @@ const config: ExpoConfig = {
     'expo-background-task',
     ['expo-widgets', iosWidgets],
     ['react-native-android-widget', androidWidgets],
+    './plugins/withOrderBookStorage',
   ],
 };
 

@@ -7,7 +7,7 @@ import vietnamese from '../locales/vi.json';
 import { createTemporaryDirectory } from './helpers/database';
 
 const ROOT_DIRECTORY = join(__dirname, '..');
-const PREBUILD_INPUTS = ['app.config.ts', 'package.json', 'assets', 'locales'];
+const PREBUILD_INPUTS = ['app.config.ts', 'package.json', 'assets', 'locales', 'plugins'];
 const ANDROID_SOURCE = 'android/app/src/main';
 
 const projectDirectory = createTemporaryDirectory();

@@ -1,4 +1,5 @@
 import type { Services } from '../services/services';
+import { runSync } from '../sync/icloud/runSync';
 import { loadAppContext, type AppContext } from './appContext';
 import { reconcileReminders } from './reminders/reconcileReminders';
 
@@ -8,7 +9,7 @@ export type BackgroundJob = (context: AppContext) => Promise<unknown>;
 const refreshReminders: BackgroundJob = (context) => reconcileReminders(context, 'all');
 
 /** Reminders come last, so that they include the changes that the other jobs fetched. */
-const BACKGROUND_JOBS: BackgroundJob[] = [refreshReminders];
+const BACKGROUND_JOBS: BackgroundJob[] = [runSync, refreshReminders];
 
 /** An entry point calls this at module scope, since a background launch mounts no component. */
 export function defineBackgroundTask(services: Services): void {
