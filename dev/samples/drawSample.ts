@@ -1,10 +1,11 @@
 import { SCREENSHOT_SIZE, type SampleImage } from './sampleImages';
 
 type Canvas = CanvasRenderingContext2D;
+type Point = [x: number, y: number];
 
 /** Larger than a stored photo, as a camera's image is. */
 const PHOTO_SIZE = { width: 1800, height: 2400 };
-const BLOSSOM_CENTERS = [
+const BLOSSOM_CENTERS: Point[] = [
   [640, 720],
   [1160, 740],
   [900, 580],
@@ -16,7 +17,7 @@ const BLOSSOM_CENTERS = [
 ];
 const PETAL_COUNT = 9;
 
-function fillPetals(canvas: Canvas, [x, y]: number[], radius: number, color: string): void {
+function fillPetals(canvas: Canvas, [x, y]: Point, radius: number, color: string): void {
   canvas.fillStyle = color;
   for (let index = 0; index < PETAL_COUNT; index += 1) {
     const angle = x + (index * 2 * Math.PI) / PETAL_COUNT;

@@ -43,7 +43,8 @@ function groupRows(linesFromTop: PositionedLine[]): PositionedLine[][] {
   const rows: PositionedLine[][] = [];
   for (const line of linesFromTop) {
     const row = rows.at(-1);
-    if (row && line.top < row[0].top + row[0].height / 2) row.push(line);
+    const firstLine = row?.[0];
+    if (firstLine && line.top < firstLine.top + firstLine.height / 2) row.push(line);
     else rows.push([line]);
   }
   return rows;

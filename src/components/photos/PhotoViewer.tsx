@@ -10,6 +10,7 @@ import { useToast } from '../../hooks/useToast';
 import { DialogProvider, useDialog } from '../DialogProvider';
 import { Icon } from '../Icon';
 import { IconButton } from '../IconButton';
+import { LockCover } from '../LockCover';
 import { ToastProvider } from '../ToastProvider';
 import { PhotoImage } from './PhotoImage';
 import { usePhotoPicker, type PhotoOwner } from './usePhotoPicker';
@@ -46,11 +47,11 @@ export function PhotoViewer(props: PhotoViewerProps): ReactNode {
     >
       <StatusBar style="light" />
       <GestureHandlerRootView>
-        <ToastProvider>
+<LockCover><ToastProvider>
           <DialogProvider>
             <ViewerContent {...props} />
           </DialogProvider>
-        </ToastProvider>
+        </ToastProvider></LockCover>
       </GestureHandlerRootView>
     </Modal>
   );
@@ -67,7 +68,7 @@ function ViewerContent({ initialPhotoId, ...props }: PhotoViewerProps): ReactNod
   );
   const photo = photos.at(index);
   const title = photo ? t(`photos.title.${photo.kind}`) : '';
-  const showPhotoAt = (position: number): void => setPhotoId(photos[position % photos.length].id);
+  const showPhotoAt = (position: number): void => setPhotoId(photos[position % photos.length]?.id ?? photoId);
 
   return (
     <View

@@ -1,5 +1,57 @@
+import { findAddress } from './address';
+import { chooseAmount } from './amount';
+import { findCardMessages } from './cardMessage';
+import { maskSpans } from './chatText';
+import { findClockTimes } from './clockTimes';
+import { chooseDueTime } from './dueTime';
+import { findCustomerNames, findOtherNames, listDistinctNames, parseTitleName } from './names';
 import type { OrderDetails } from './orderDetails';
+import { findPhones, listCurrentPhones } from './phones';
+import { findPrices } from './prices';
+import { findRecipientPhone } from './recipientPhone';
+import { parseLayout } from './screenLayout';
+import { findShopDetails, isCancellation } from './shopLines';
 
-export function extractOrderDetails(_lines: string[], _now: Date, _currency = 'VND'): OrderDetails {
-  return { phones: [], names: [] };
+/**
+ * Reads an order from the lines of a chat. Each step masks the text that it claims, so the less
+ * certain rules that follow cannot read a phone as a house number or an alley number as a date.
+ */
+export function extractOrderDetails(lines: string[], now: Date, currency = 'VND'): OrderDetails {
+  const { title, titleEnd, chat, timestamps } = parseLayout(lines);
+  const phoneMentions = findPhones(chat, currency);
+  const cardMessages = findCardMessages(chat);
+  const titleSpan = { start: 0, end: titleEnd };
+  const messages = maskSpans(chat, [titleSpan, ...phoneMentions, ...cardMessages, ...findShopDetails(chat)]);
+
+  const prices = findPrices(messages, currency);
+  const withoutPrices = maskSpans(messages, prices);
+  const times = findClockTimes(withoutPrices);
+  const withoutTimes = maskSpans(withoutPrices, times);
+  const address = findAddress(withoutTimes);
+  const remainder = maskSpans(withoutTimes, address ? [address] : []);
+
+  const titleName = title === null ? null : parseTitleName(title);
+  const customerNames = [titleName ?? [], findCustomerNames(remainder).map(({ value }) => value)].flat();
+  const otherNames = findOtherNames(remainder, phoneMentions);
+  const phones = listCurrentPhones(chat, phoneMentions);
+  const currentPhones = new Set(phones);
+  const messagePhones = phoneMentions.filter(({ start, value }) => start >= titleEnd && currentPhones.has(value));
+
+  const details: OrderDetails = {
+    phones,
+    names: listDistinctNames([...customerNames, ...otherNames.map(({ value }) => value)]),
+    recipientPhone: findRecipientPhone(chat, messagePhones, otherNames, customerNames[0]),
+    address: address?.value,
+    cardMessage: cardMessages.at(-1)?.value,
+    ...(!isCancellation(messages) && {
+      amount: chooseAmount(messages, prices),
+      ...chooseDueTime({ chat: remainder, times, timestamps, now: now.getTime() }),
+    }),
+  };
+  return removeUndefinedFields(details);
+}
+
+function removeUndefinedFields({ phones, names, ...optionalFields }: OrderDetails): OrderDetails {
+  const entries = Object.entries(optionalFields).filter(([, value]) => value !== undefined);
+  return { phones, names, ...Object.fromEntries(entries) };
 }

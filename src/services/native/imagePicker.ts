@@ -28,8 +28,8 @@ export const imagePicker: ImagePicker = {
     try {
       const result = await launchPicker(source);
       if (result === 'denied') return { status: 'denied' };
-      if (result.canceled) return { status: 'cancelled' };
-      return { status: 'picked', uri: result.assets[0].uri };
+      const uri = result.assets?.[0]?.uri;
+      return uri === undefined ? { status: 'cancelled' } : { status: 'picked', uri };
     } catch (error) {
       if (isPermissionError(error)) return { status: 'denied' };
       throw error;
