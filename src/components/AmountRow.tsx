@@ -6,6 +6,8 @@ import { colors, type ColorName } from '../theme/colors';
 
 interface AmountRowProps {
   label: string;
+  /** One line below the label. */
+  detail?: string;
   amount: number;
   color?: ColorName;
   /** The closing row of a sum. */
@@ -14,6 +16,7 @@ interface AmountRowProps {
 
 export function AmountRow({
   label,
+  detail,
   amount,
   color = 'ink',
   isEmphasized,
@@ -27,11 +30,16 @@ export function AmountRow({
       aria-label={`${label} ${amountText}`}
       className="flex-row items-baseline justify-between gap-3"
     >
-      <Text
-        className={`flex-1 ${isEmphasized ? 'text-base font-bold text-ink' : 'text-sm text-ink-soft'}`}
-      >
-        {label}
-      </Text>
+      <View className="flex-1">
+        <Text className={isEmphasized ? 'text-base font-bold text-ink' : 'text-sm text-ink-soft'}>
+          {label}
+        </Text>
+        {detail ? (
+          <Text numberOfLines={1} className="text-xs text-muted">
+            {detail}
+          </Text>
+        ) : null}
+      </View>
       <Text
         maxFontSizeMultiplier={1.4}
         className={isEmphasized ? 'text-xl font-bold' : 'text-sm font-semibold'}

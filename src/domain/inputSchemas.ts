@@ -5,7 +5,8 @@ import { normalizePhone, type PhoneErrorCode } from './phone';
 import { countCharacters, normalizeMultilineText, normalizeText } from './text';
 
 export type InputError =
-  | { kind: 'required' | 'bank' | 'account_number' }
+  | { kind: 'required' | 'bank' | 'account_number' | 'zero_amount' }
+  | { kind: 'refund_too_large'; maximumAmount: number }
   | { kind: 'text_too_long'; maxLength: number }
   | { kind: 'integer'; minimum: number; maximum: number }
   | { kind: 'phone'; code: PhoneErrorCode }

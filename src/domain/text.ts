@@ -19,14 +19,17 @@ export function normalizeMultilineText(input: string): string {
 
 /** Returns the search key of `input`: normalized, in lower case and without diacritics. */
 export function foldText(input: string): string {
+  return removeDiacritics(normalizeText(input).toLowerCase()).replace(/[\u2018\u2019]/g, "'");
+}
+
+export function removeDiacritics(text: string): string {
   return (
-    normalizeText(input)
-      .toLowerCase()
+    text
       .normalize('NFD')
       .replace(COMBINING_MARKS, '')
-      // NFD does not decompose đ (U+0111) or its look-alike ð (U+00F0).
+      // NFD does not decompose đ (U+0111), its look-alike ð (U+00F0) or their capitals.
       .replace(/[\u0111\u00f0]/g, 'd')
-      .replace(/[\u2018\u2019]/g, "'")
+      .replace(/[\u0110\u00d0]/g, 'D')
       .normalize('NFC')
   );
 }

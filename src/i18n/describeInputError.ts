@@ -16,6 +16,10 @@ export function describeInputError(
       return t('settings.bank.bankRequired');
     case 'account_number':
       return t('settings.bank.accountNoInvalid');
+    case 'zero_amount':
+      return t('payments.amountZero');
+    case 'refund_too_large':
+      return t('payments.refundTooLarge', { amount: formatters.formatMoney(error.maximumAmount) });
     case 'text_too_long':
       return t('validation.textTooLong', { maxLength: error.maxLength });
     case 'integer':

@@ -1,3 +1,107 @@
 import { defineMessages } from '../defineMessages';
 
-export const invoice = defineMessages({ en: {}, vi: {} });
+export const invoice = defineMessages({
+  en: {
+    title: 'Invoice',
+    share: 'Share invoice',
+    deposit: 'Deposit',
+    remaining: 'Remaining',
+    customer: 'Customer',
+    paid: 'Paid',
+    scanToPay: 'Scan to pay {{amount}}',
+    scanToPayDeposit: 'Scan to pay the deposit of {{amount}}',
+    note: 'Note: {{note}}',
+    thanks: 'Thank you!',
+    depositReceived: 'This deposit is already recorded as received.',
+    addBankAccount: 'Add in Settings',
+    checkBankAccount: 'Check in Settings',
+    obstacle: {
+      nothing_due: 'Nothing is due, so there is no QR code.',
+      no_deposit: 'This order has no deposit. Choose Remaining for a QR code.',
+      no_bank_account: 'There is no QR code until the shop’s bank details are added.',
+      unsupported_currency: 'VietQR only carries Vietnamese dong, so there is no QR code.',
+      invalid_bin: 'The saved bank is not valid, so there is no QR code.',
+      invalid_account: 'The saved account number is not valid, so there is no QR code.',
+      invalid_amount:
+        'One QR transfer must be under {{limit}}, and this amount is not. Ask the customer to pay in parts.',
+    },
+    testTitle: 'Test QR',
+    testMessage:
+      'Scan this with a banking app and check that your name appears. You don’t need to send the money.',
+    debts: {
+      title: 'Who owes',
+      total: 'Still owed',
+      age: 'Oldest: {{duration}}',
+      dueToday: 'From today',
+      notDue: 'Not due yet',
+      emptyTitle: 'Nobody owes you anything',
+      emptyMessage: 'Orders with money still due will be listed here by customer.',
+    },
+    statement: {
+      title: 'Statement',
+      share: 'Share',
+      date: 'Date',
+      moreOrders_one: '{{count}} more order',
+      moreOrders_other: '{{count}} more orders',
+      remind: 'Send a polite reminder',
+      ordersSection: 'Unpaid orders',
+      settledTitle: 'All paid up',
+      settledMessage: 'This customer has no unpaid orders.',
+      settleHint: 'The oldest orders are paid first.',
+      reminder_one:
+        'Hello {{name}}, this is {{shop}}. Thank you for your order {{numbers}}! A balance of {{amount}} is still open, whenever it suits you. If you have already paid, please ignore this message.',
+      reminder_other:
+        'Hello {{name}}, this is {{shop}}. Thank you for your {{count}} orders ({{numbers}})! A balance of {{amount}} is still open, whenever it suits you. If you have already paid, please ignore this message.',
+    },
+  },
+  vi: {
+    title: 'Phiếu thanh toán',
+    share: 'Gửi phiếu cho khách',
+    deposit: 'Tiền cọc',
+    remaining: 'Còn lại',
+    customer: 'Khách hàng',
+    paid: 'Đã trả',
+    scanToPay: 'Quét mã để chuyển {{amount}}',
+    scanToPayDeposit: 'Quét mã để đặt cọc {{amount}}',
+    note: 'Nội dung: {{note}}',
+    thanks: 'Cảm ơn quý khách!',
+    depositReceived: 'Khoản cọc này đã được ghi là đã nhận.',
+    addBankAccount: 'Thêm trong Cài đặt',
+    checkBankAccount: 'Xem trong Cài đặt',
+    obstacle: {
+      nothing_due: 'Khách đã trả đủ nên phiếu không có mã QR.',
+      no_deposit: 'Đơn này không có tiền cọc. Chọn Còn lại để lấy mã QR.',
+      no_bank_account: 'Tiệm chưa thêm tài khoản ngân hàng nên phiếu chưa có mã QR.',
+      unsupported_currency: 'VietQR chỉ dùng cho tiền đồng nên phiếu không có mã QR.',
+      invalid_bin: 'Ngân hàng đã lưu không hợp lệ nên chưa tạo được mã QR.',
+      invalid_account: 'Số tài khoản đã lưu không hợp lệ nên chưa tạo được mã QR.',
+      invalid_amount:
+        'Số tiền vượt hạn mức: mỗi lần chuyển bằng QR phải dưới {{limit}}. Hãy nhờ khách chuyển làm nhiều lần.',
+    },
+    testTitle: 'Mã QR thử',
+    testMessage:
+      'Quét bằng ứng dụng ngân hàng để xem có hiện đúng tên bạn không. Không cần chuyển tiền.',
+    debts: {
+      title: 'Ai còn thiếu',
+      total: 'Tổng chưa thu',
+      age: 'Đã {{duration}}',
+      dueToday: 'Từ hôm nay',
+      notDue: 'Chưa tới hẹn',
+      emptyTitle: 'Không ai còn thiếu tiền',
+      emptyMessage: 'Đơn chưa thu đủ sẽ hiện ở đây, gom theo từng khách.',
+    },
+    statement: {
+      title: 'Bảng kê',
+      share: 'Gửi khách',
+      date: 'Ngày lập',
+      moreOrders_other: '{{count}} đơn khác',
+      remind: 'Nhắn nhắc khéo',
+      ordersSection: 'Đơn chưa thu đủ',
+      settledTitle: 'Đã thu đủ',
+      settledMessage: 'Khách này không còn đơn nào chưa trả.',
+      settleHint: 'Tiền được trừ vào các đơn cũ nhất trước.',
+      reminder_other:
+        'Dạ {{shop}} chào {{name}} ạ. Cảm ơn mình đã đặt hoa (đơn {{numbers}}). Hiện mình còn {{amount}} chưa thanh toán, khi nào tiện mình chuyển giúp tiệm nhé. Nếu đã chuyển rồi thì mình bỏ qua tin này ạ.',
+    },
+  },
+});
