@@ -1,19 +1,24 @@
 import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Text } from 'react-native';
+import { Pressable, Text } from 'react-native';
 import { shallowEqual } from 'react-redux';
 
 import type { OrderSummary } from '../domain/order';
 import { useFormatters } from '../hooks/useFormatters';
 import { AdvanceButton } from './AdvanceButton';
+import { Icon } from './Icon';
 import { OrderCardLayout } from './OrderCardLayout';
 import { OrderThumbnail } from './OrderThumbnail';
 
 interface OrderCardProps {
   order: OrderSummary;
   isDayShown?: boolean;
+  /** Undefined outside selection mode. */
+  isSelected?: boolean;
   onOpen: (orderId: string) => void;
   onAdvance: (order: OrderSummary) => void;
+  /** Set when the order can be selected, which a long press starts. */
+  onToggle?: (orderId: string) => void;
 }
 
 /** Compares `order` by value, since a refetch replaces the row objects of orders that moved. */
@@ -27,9 +32,14 @@ function arePropsEqual(
 export const OrderCard = memo(function OrderCard({
   order,
   isDayShown,
+  isSelected,
   onOpen,
   onAdvance,
+  onToggle,
 }: OrderCardProps): ReactNode {
+  const { t } = useTranslation();
+  const toggleOrder = onToggle && (() => onToggle(order.id));
+  const isSelecting = isSelected !== undefined && toggleOrder !== undefined;
   return (
     <OrderCardLayout
       order={order}
@@ -39,8 +49,27 @@ export const OrderCard = memo(function OrderCard({
         <OrderThumbnail photoId={order.photoId} firstFlowerName={order.firstFlowerName} size={60} />
       }
       note={<BalanceLabel order={order} />}
-      action={<AdvanceButton order={order} onPress={() => onAdvance(order)} />}
-      onPress={() => onOpen(order.id)}
+      action={
+        isSelecting ? (
+          <Pressable
+            role="checkbox"
+            aria-label={t('peakDay.selectOrder', { number: order.displayNumber })}
+            aria-checked={isSelected}
+            onPress={toggleOrder}
+            className="h-11 w-14 items-end justify-center active:opacity-70"
+          >
+            <Icon
+              name={isSelected ? 'checkmark-circle' : 'ellipse-outline'}
+              size={30}
+              color={isSelected ? 'accent' : 'muted'}
+            />
+          </Pressable>
+        ) : (
+          <AdvanceButton order={order} onPress={() => onAdvance(order)} />
+        )
+      }
+      onPress={isSelecting ? toggleOrder : () => onOpen(order.id)}
+      onLongPress={toggleOrder}
     />
   );
 }, arePropsEqual);

@@ -1,9 +1,12 @@
 import { useNavigation } from '@react-navigation/native';
-import { FlashList } from '@shopify/flash-list';
-import { useCallback, type ReactElement, type ReactNode } from 'react';
+import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import { useCallback, useEffect, useRef, type ReactElement, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
 import { Text, View } from 'react-native';
 
 import type { OrderSummary } from '../domain/order';
+import { isOpenStatus } from '../domain/status';
+import type { OrderSelection } from '../hooks/useOrderSelection';
 import { useStatusActions } from '../hooks/useStatusActions';
 import { Card } from './Card';
 import { FLOATING_BUTTON_CLEARANCE } from './FloatingButton';
@@ -19,6 +22,8 @@ export interface OrderSection {
   emptyMessage?: string;
   /** Adds the day to each card, for a section that spans several days. */
   isDayShown?: boolean;
+  /** Its open orders take part in the list's `selection`, which hides all other orders. */
+  isSelectable?: boolean;
 }
 
 type Item = { key: string; section: OrderSection } & (
@@ -28,8 +33,9 @@ type Item = { key: string; section: OrderSection } & (
 interface OrderListProps {
   sections: readonly OrderSection[];
   header?: ReactElement;
-  /** Shown when no section has anything to show. */
-  emptyState?: ReactElement;
+  selection?: OrderSelection;
+  /** The list returns to its top when this changes. */
+  queryKey?: string;
   onEndReached?: () => void;
 }
 
@@ -37,28 +43,46 @@ interface OrderListProps {
 export function OrderList({
   sections,
   header,
-  emptyState,
+  selection,
+  queryKey,
   onEndReached,
 }: OrderListProps): ReactNode {
+  const { t } = useTranslation();
   const navigation = useNavigation();
+  const listRef = useRef<FlashListRef<Item>>(null);
   const { advanceOrder } = useStatusActions();
   const openOrder = useCallback(
     (orderId: string) => navigation.navigate('OrderDetail', { orderId }),
     [navigation],
   );
+  const selectedIds = selection?.selectedIds;
+
+  useEffect(() => listRef.current?.scrollToTop(), [queryKey]);
+
+  function getSectionAction(section: OrderSection): LabelledAction | undefined {
+    const canSelect = selection && !selectedIds && listSelectableOrders(section).length > 0;
+    if (section.action || !canSelect) return section.action;
+    return { label: t('peakDay.select'), onPress: () => selection.selectOrders([]) };
+  }
 
   function renderItem({ item }: { item: Item }): ReactElement {
     const { section } = item;
     if (item.type === 'label')
-      return <SectionLabel title={section.title} action={section.action} />;
+      return <SectionLabel title={section.title} action={getSectionAction(section)} />;
     return (
       <View className="pb-2.5">
         {item.type === 'order' ? (
           <OrderCard
             order={item.order}
             isDayShown={section.isDayShown}
+            isSelected={selectedIds?.has(item.order.id)}
             onOpen={openOrder}
             onAdvance={advanceOrder}
+            onToggle={
+              section.isSelectable && isOpenStatus(item.order.status)
+                ? selection?.toggleOrder
+                : undefined
+            }
           />
         ) : (
           <Card>
@@ -69,14 +93,18 @@ export function OrderList({
     );
   }
 
+  const shownSections = selectedIds
+    ? sections.map((section) => ({ ...section, orders: listSelectableOrders(section) }))
+    : sections;
+
   return (
     <FlashList
-      data={sections.flatMap(listItems)}
+      ref={listRef}
+      data={shownSections.flatMap(listItems)}
       renderItem={renderItem}
       keyExtractor={(item) => item.key}
       getItemType={(item) => item.type}
       ListHeaderComponent={header}
-      ListEmptyComponent={emptyState}
       onEndReached={onEndReached}
       // Otherwise the list would scroll after a delivered order as it moves to a later section.
       maintainVisibleContentPosition={{ disabled: true }}
@@ -85,6 +113,10 @@ export function OrderList({
       contentContainerStyle={{ paddingHorizontal: 16, paddingBottom: FLOATING_BUTTON_CLEARANCE }}
     />
   );
+}
+
+function listSelectableOrders(section: OrderSection): OrderSummary[] {
+  return section.isSelectable ? section.orders.filter((order) => isOpenStatus(order.status)) : [];
 }
 
 function listItems(section: OrderSection): Item[] {

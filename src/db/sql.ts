@@ -1,6 +1,11 @@
 import type { SqlValue } from '../services/sqlDriver';
 import type { Reader, Transaction } from './database';
 
+export interface Page {
+  limit: number;
+  offset: number;
+}
+
 /** For `id IN ${JSON_LIST}`: the list is bound as one JSON parameter, whatever its length. */
 export const JSON_LIST = '(SELECT value FROM json_each(?))';
 

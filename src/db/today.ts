@@ -8,6 +8,7 @@ import {
   type TodayQuery,
   type UnpaidTotals,
 } from '../domain/today';
+import { queryUpcomingOrders } from './calendar';
 import type { Reader } from './database';
 import { queryOrderSummaries } from './orderSummaries';
 import { IS_ACTIVE_ORDER, IS_OPEN_ORDER, IS_UNPAID_ORDER, queryOneRow } from './sql';
@@ -38,11 +39,11 @@ export async function queryToday(reader: Reader, query: TodayQuery): Promise<Tod
     `${DAY_ORDERS} AND ${MATCHES_STATUS} ORDER BY status = 'delivered', due_at, number LIMIT ?`,
     [dayStart, dayEnd, status, query.dayLimit],
   );
-  const upcomingOrders = await queryOrderSummaries(
-    reader,
-    `INDEXED BY open_orders WHERE ${IS_OPEN_ORDER} AND due_at >= ? ORDER BY due_at, number LIMIT ?`,
-    [dayEnd, UPCOMING_PREVIEW_SIZE],
-  );
+  const upcomingOrders = await queryUpcomingOrders(reader, {
+    start: dayEnd,
+    limit: UPCOMING_PREVIEW_SIZE,
+    offset: 0,
+  });
   const { hasOrders } = await queryOneRow<{ hasOrders: number }>(
     reader,
     'SELECT EXISTS (SELECT 1 FROM orders WHERE deleted_at IS NULL) AS hasOrders',

@@ -97,3 +97,8 @@ export function describeLines(lines: readonly Pick<OrderLine, 'qty' | 'descripti
 export function findFirstFlowerName(lines: readonly Pick<OrderLine, 'flowers'>[]): string | null {
   return lines.find((line) => line.flowers.length > 0)?.flowers[0]?.name ?? null;
 }
+
+export interface DeletedOrder {
+  order: OrderSummary;
+  deletedAt: number;
+}

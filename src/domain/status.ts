@@ -45,3 +45,18 @@ export interface StatusChange {
   fromStatus: ProgressStatus;
   toStatus: ProgressStatus;
 }
+
+/** Leaves out the orders that have no status to move to. */
+export function planStatusChanges(
+  orders: readonly { id: string; status: OrderStatus }[],
+  getTargetStatus: (status: OrderStatus) => ProgressStatus | null,
+): StatusChange[] {
+  return orders.flatMap(({ id, status }) => {
+    const toStatus = getTargetStatus(status);
+    return toStatus && status !== 'cancelled' ? { orderId: id, fromStatus: status, toStatus } : [];
+  });
+}
+
+export function reverseStatusChange({ orderId, fromStatus, toStatus }: StatusChange): StatusChange {
+  return { orderId, fromStatus: toStatus, toStatus: fromStatus };
+}

@@ -1,6 +1,7 @@
 import type { Transaction } from '../database';
 import { refreshCustomerTerms } from './customerTerms';
 import { refreshOrderLines } from './orderLines';
+import { refreshOrderSearchText } from './orderSearchText';
 import { refreshPaidAmounts } from './paidAmounts';
 import type { RecordUpdate } from './recordUpdate';
 
@@ -12,4 +13,5 @@ export async function refreshDerivedData(
   await refreshPaidAmounts(transaction, updates);
   await refreshOrderLines(transaction, updates);
   await refreshCustomerTerms(transaction, updates);
+  await refreshOrderSearchText(transaction, updates);
 }

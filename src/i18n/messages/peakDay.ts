@@ -1,3 +1,59 @@
 import { defineMessages } from '../defineMessages';
 
-export const peakDay = defineMessages({ en: {}, vi: {} });
+export const peakDay = defineMessages({
+  en: {
+    select: 'Select',
+    selectOrder: 'Select order #{{number}}',
+    selected: '{{count}} selected',
+    selectAll: 'Select all',
+    selectNone: 'Select none',
+    advance: 'Advance {{count}}',
+    advanced_one: '{{count}} order moved on',
+    advanced_other: '{{count}} orders moved on',
+    run: {
+      share: 'Delivery run',
+      heading: '{{shop}}: deliveries for {{day}}',
+      collect: 'Collect {{amount}}',
+      collectNothing: 'Collect nothing',
+      total: 'Total to collect: {{amount}}',
+      onlyPickups: 'These orders are all pickups, so there is nothing for a driver.',
+    },
+    ticket: {
+      title: 'Card and work ticket',
+      card: 'Card',
+      ticket: 'Work ticket',
+      print: 'Print',
+      printFailed: 'Couldn’t open printing. Please try again.',
+      noCardTitle: 'No card message',
+      noCardMessage: 'Add one in the order’s Delivery step.',
+      samplePhoto: 'Sample photo',
+    },
+  },
+  vi: {
+    select: 'Chọn nhiều',
+    selectOrder: 'Chọn đơn #{{number}}',
+    selected: 'Đã chọn {{count}}',
+    selectAll: 'Chọn hết',
+    selectNone: 'Bỏ chọn',
+    advance: 'Chuyển {{count}} đơn',
+    advanced_other: 'Đã chuyển {{count}} đơn sang bước tiếp',
+    run: {
+      share: 'Gửi shipper',
+      heading: '{{shop}}: đơn giao {{day}}',
+      collect: 'Thu hộ {{amount}}',
+      collectNothing: 'Không thu tiền',
+      total: 'Tổng thu hộ: {{amount}}',
+      onlyPickups: 'Các đơn này khách tự lấy nên không cần gửi shipper.',
+    },
+    ticket: {
+      title: 'Thiệp và phiếu cắm hoa',
+      card: 'Thiệp',
+      ticket: 'Phiếu cắm hoa',
+      print: 'In',
+      printFailed: 'Chưa mở được trình in. Bạn thử lại nhé.',
+      noCardTitle: 'Đơn chưa có lời thiệp',
+      noCardMessage: 'Bạn có thể thêm ở bước Giao hàng của đơn.',
+      samplePhoto: 'Ảnh mẫu',
+    },
+  },
+});
