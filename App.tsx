@@ -9,6 +9,8 @@ import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-c
 import { DialogProvider } from './src/components/DialogProvider';
 import { ToastProvider } from './src/components/ToastProvider';
 import { RootNavigator } from './src/navigation/RootNavigator';
+import { CrashBoundary } from './src/screens/about/CrashBoundary';
+import { AppLockGate } from './src/screens/lock/AppLockGate';
 import { AppLoader } from './src/screens/startup/AppLoader';
 import type { Services } from './src/services/services';
 import { ServicesContext } from './src/services/useServices';
@@ -21,11 +23,15 @@ export function App({ services }: { services: Services }): ReactNode {
           <ServicesContext value={services}>
             <StatusBar style="dark" />
             <AppLoader>
-              <ToastProvider>
-                <DialogProvider>
-                  <RootNavigator />
-                </DialogProvider>
-              </ToastProvider>
+              <CrashBoundary>
+                <AppLockGate>
+                  <ToastProvider>
+                    <DialogProvider>
+                      <RootNavigator />
+                    </DialogProvider>
+                  </ToastProvider>
+                </AppLockGate>
+              </CrashBoundary>
             </AppLoader>
           </ServicesContext>
         </KeyboardProvider>

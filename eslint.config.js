@@ -58,7 +58,7 @@ module.exports = defineConfig([
   restrictImports(['index.ts', 'App.tsx', 'src/**', 'modules/**'], []),
   restrictImports(['src/{screens,components,navigation,hooks}/**'], ['db']),
   restrictImports(['src/store/**'], UI_LAYERS),
-  restrictImports(['src/sync/**'], [...UI_LAYERS, 'store']),
+  restrictImports(['src/{sync,report}/**'], [...UI_LAYERS, 'store']),
   restrictImports(['src/{db,api}/**'], [...UI_LAYERS, 'store', 'sync']),
   restrictImports(
     ['src/domain/**'],

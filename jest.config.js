@@ -1,4 +1,4 @@
-// The first market's zone. Date rules for other zones run in child processes with their own TZ.
+// The first market's zone. A test file picks another with test/helpers/timeZoneEnvironment.js.
 process.env.TZ = 'Asia/Ho_Chi_Minh';
 
 const UNTRANSPILED_PACKAGES = [

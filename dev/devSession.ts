@@ -4,6 +4,7 @@ import { applyChanges } from '../src/db/applyChanges';
 import { getLanguage } from '../src/i18n/createI18n';
 import type { Services } from '../src/services/services';
 import { loadAppContext, type AppContext } from '../src/store/appContext';
+import { defineBackgroundTask } from '../src/store/backgroundJobs';
 import { createEmitter } from '../test/fakes/emitter';
 import { browserServices } from './browser/browserServices';
 import { createDemoShop, type DemoScenario } from './demo';
@@ -32,6 +33,7 @@ async function restartApp(prepare?: (services: Services) => Promise<void>): Prom
   baseServices ??= await createBaseServices();
   // A new object makes `loadAppContext` open the database again.
   const services = { ...baseServices };
+  defineBackgroundTask(services);
   await prepare?.(services);
   setRunningServices(services);
 }

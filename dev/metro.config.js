@@ -1,7 +1,11 @@
+const path = require('node:path');
+
 const { getDefaultConfig } = require('expo/metro-config');
 const { withNativeWind } = require('nativewind/metro');
 
 const config = getDefaultConfig(__dirname);
+// By default only workspaces are watched, and the app's source is in the root project.
+config.watchFolders = [path.join(__dirname, '..')];
 // The browser preview runs SQLite as WebAssembly.
 config.resolver.assetExts.push('wasm');
 

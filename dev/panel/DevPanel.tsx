@@ -3,9 +3,13 @@ import { Pressable, ScrollView } from 'react-native';
 
 import { Button } from '../../src/components/Button';
 import { Icon } from '../../src/components/Icon';
+import { CaptureSection } from './CaptureSection';
 import { ClockSection } from './ClockSection';
+import { CloudSection } from './CloudSection';
 import { DataSection } from './DataSection';
 import { FaultSection } from './FaultSection';
+import { ProSection } from './ProSection';
+import { ReminderSection } from './ReminderSection';
 
 /** A tab at the screen's left edge that opens the development controls. */
 export function DevPanel(): ReactNode {
@@ -28,6 +32,10 @@ export function DevPanel(): ReactNode {
       <DataSection onClose={() => setIsOpen(false)} />
       <ClockSection />
       <FaultSection />
+      <CaptureSection />
+      <ProSection onClose={() => setIsOpen(false)} />
+      <ReminderSection />
+      <CloudSection />
     </ScrollView>
   );
 }

@@ -6,6 +6,7 @@ import Modal from 'react-native-modal';
 import { useSafeAreaFrame, useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { IconButton } from './IconButton';
+import { LockCover } from './LockCover';
 
 const ANIMATION_DURATION_MS = 220;
 
@@ -54,36 +55,38 @@ export function BottomSheet({
       statusBarTranslucent
       style={{ margin: 0 }}
     >
-      <KeyboardAvoidingView
-        behavior="padding"
-        keyboardVerticalOffset={-insets.bottom}
-        pointerEvents="box-none"
-        style={{ flex: 1, justifyContent: 'flex-end', paddingTop: insets.top + 24 }}
-      >
-        <View
-          className={`shrink rounded-t-3xl bg-surface ${isFullHeight ? 'grow' : ''}`}
-          style={{ paddingBottom: insets.bottom }}
+      <LockCover>
+        <KeyboardAvoidingView
+          behavior="padding"
+          keyboardVerticalOffset={-insets.bottom}
+          pointerEvents="box-none"
+          style={{ flex: 1, justifyContent: 'flex-end', paddingTop: insets.top + 24 }}
         >
-          <View className="flex-row items-center gap-2 pb-1 pl-4 pr-2 pt-3">
-            <Text
-              role="heading"
-              maxFontSizeMultiplier={1.5}
-              className="flex-1 text-lg font-bold text-ink"
-            >
-              {title}
-            </Text>
-            <IconButton icon="close" color="muted" label={t('common.close')} onPress={onClose} />
-          </View>
-          {header ? <View className="px-4 pb-2">{header}</View> : null}
-          <ScrollView
-            keyboardShouldPersistTaps="handled"
-            contentContainerClassName="gap-4 px-4 pb-4 pt-1"
+          <View
+            className={`shrink rounded-t-3xl bg-surface ${isFullHeight ? 'grow' : ''}`}
+            style={{ paddingBottom: insets.bottom }}
           >
-            {children}
-          </ScrollView>
-          {footer ? <View className="flex-row gap-3 px-4 pb-4">{footer}</View> : null}
-        </View>
-      </KeyboardAvoidingView>
+            <View className="flex-row items-center gap-2 pb-1 pl-4 pr-2 pt-3">
+              <Text
+                role="heading"
+                maxFontSizeMultiplier={1.5}
+                className="flex-1 text-lg font-bold text-ink"
+              >
+                {title}
+              </Text>
+              <IconButton icon="close" color="muted" label={t('common.close')} onPress={onClose} />
+            </View>
+            {header ? <View className="px-4 pb-2">{header}</View> : null}
+            <ScrollView
+              keyboardShouldPersistTaps="handled"
+              contentContainerClassName="gap-4 px-4 pb-4 pt-1"
+            >
+              {children}
+            </ScrollView>
+            {footer ? <View className="flex-row gap-3 px-4 pb-4">{footer}</View> : null}
+          </View>
+        </KeyboardAvoidingView>
+      </LockCover>
     </Modal>
   );
 }

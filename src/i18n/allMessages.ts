@@ -1,3 +1,5 @@
+import { about } from './messages/about';
+import { appLock } from './messages/appLock';
 import { backup } from './messages/backup';
 import { calendar } from './messages/calendar';
 import { chat } from './messages/chat';
@@ -12,6 +14,7 @@ import { peakDay } from './messages/peakDay';
 import { photos } from './messages/photos';
 import { pro } from './messages/pro';
 import { reminders } from './messages/reminders';
+import { report } from './messages/report';
 import { search } from './messages/search';
 import { settings } from './messages/settings';
 import { shopping } from './messages/shopping';
@@ -27,6 +30,8 @@ import { wizard } from './messages/wizard';
 
 /** One file per area holds both languages. A key is `<area>.<name>`. */
 export const MESSAGES = {
+  about,
+  appLock,
   backup,
   calendar,
   chat,
@@ -41,6 +46,7 @@ export const MESSAGES = {
   photos,
   pro,
   reminders,
+  report,
   search,
   settings,
   shopping,

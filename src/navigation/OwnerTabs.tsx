@@ -2,6 +2,10 @@ import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { CalendarScreen } from '../screens/calendar/CalendarScreen';
+import { CustomersScreen } from '../screens/customers/CustomersScreen';
+import { ShoppingListScreen } from '../screens/shopping/ShoppingListScreen';
+import { StatsScreen } from '../screens/stats/StatsScreen';
 import { TodayScreen } from '../screens/today/TodayScreen';
 import { createTabOptions, useTabBarOptions } from './tabOptions';
 import type { TabParamList } from './types';
@@ -16,6 +20,26 @@ export function OwnerTabs(): ReactNode {
         name="Today"
         component={TodayScreen}
         options={createTabOptions(t('tabs.today'), 'today')}
+      />
+      <Tabs.Screen
+        name="Calendar"
+        component={CalendarScreen}
+        options={createTabOptions(t('tabs.calendar'), 'calendar')}
+      />
+      <Tabs.Screen
+        name="Shopping"
+        component={ShoppingListScreen}
+        options={createTabOptions(t('tabs.shopping'), 'basket')}
+      />
+      <Tabs.Screen
+        name="Customers"
+        component={CustomersScreen}
+        options={createTabOptions(t('tabs.customers'), 'people')}
+      />
+      <Tabs.Screen
+        name="Stats"
+        component={StatsScreen}
+        options={createTabOptions(t('tabs.stats'), 'stats-chart')}
       />
     </Tabs.Navigator>
   );

@@ -6,11 +6,13 @@ import { Screen } from '../components/Screen';
 import { DEFAULT_CURRENCY } from '../domain/shop';
 import { CurrencyContext } from '../hooks/useFormatters';
 import { ShopContext } from '../hooks/useShop';
+import { TapNavigator } from '../screens/reminders/TapNavigator';
 import { useGetShopQuery } from '../store/shop';
 import { colors } from '../theme/colors';
 import { ONBOARDING_SCREENS } from './onboardingScreens';
 import { OWNER_SCREENS } from './ownerScreens';
 import { navigationRef, Stack } from './stack';
+import { useScreenViewCounter } from './useScreenViewCounter';
 
 const THEME: Theme = {
   ...DefaultTheme,
@@ -19,6 +21,7 @@ const THEME: Theme = {
 
 export function RootNavigator(): ReactNode {
   const shopQuery = useGetShopQuery();
+  const countScreenView = useScreenViewCounter();
   const shop = shopQuery.data;
   if (shop === undefined) {
     return (
@@ -30,10 +33,17 @@ export function RootNavigator(): ReactNode {
   return (
     <ShopContext value={shop}>
       <CurrencyContext value={shop?.currency ?? DEFAULT_CURRENCY}>
-        <NavigationContainer ref={navigationRef} theme={THEME} documentTitle={{ enabled: false }}>
+        <NavigationContainer
+          ref={navigationRef}
+          theme={THEME}
+          onReady={countScreenView}
+          onStateChange={countScreenView}
+          documentTitle={{ enabled: false }}
+        >
           <Stack.Navigator screenOptions={{ headerShown: false }}>
             {shop ? OWNER_SCREENS : ONBOARDING_SCREENS}
           </Stack.Navigator>
+          <TapNavigator />
         </NavigationContainer>
       </CurrencyContext>
     </ShopContext>

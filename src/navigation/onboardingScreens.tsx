@@ -1,3 +1,4 @@
+import { RestoreScreen } from '../screens/backup/RestoreScreen';
 import { ShopSetupScreen } from '../screens/onboarding/ShopSetupScreen';
 import { WelcomeScreen } from '../screens/onboarding/WelcomeScreen';
 import { Stack } from './stack';
@@ -6,5 +7,6 @@ export const ONBOARDING_SCREENS = (
   <>
     <Stack.Screen name="Welcome" component={WelcomeScreen} />
     <Stack.Screen name="ShopSetup" component={ShopSetupScreen} />
+    <Stack.Screen name="Restore" component={RestoreScreen} navigationKey="onboarding" />
   </>
 );

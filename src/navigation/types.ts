@@ -1,5 +1,6 @@
 import type { NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
+import type { PeriodUnit } from '../domain/period';
 
 export type TabParamList = {
   Today: undefined;
@@ -29,6 +30,19 @@ export type RootStackParamList = {
   Debts: undefined;
   Statement: { customerId: string };
   CustomerDetail: { customerId: string };
+  EditCustomer: { customerId: string };
+  MergeCustomer: { customerId: string };
+  Plans: undefined;
+  Export: { unit: PeriodUnit; start: number } | undefined;
+  About: undefined;
+  Reminders: undefined;
+  JobDetail: { jobId: string };
+  Search: undefined;
+  Ticket: { orderId: string };
+  RecentlyDeleted: undefined;
+  Backup: undefined;
+  Restore: undefined;
+  CloudSync: undefined;
   Settings: undefined;
   ShopProfile: undefined;
   BankDetails: undefined;

@@ -1,3 +1,4 @@
+import type { AppSwitcherGuard, BiometricAuthenticator } from './appLock';
 import type { DateTimePicker } from './dateTimePicker';
 import type {
   AppStateMonitor,
@@ -12,7 +13,22 @@ import type {
   SecureStorage,
   SplashScreen,
 } from './device';
+import type { AppInfo, CrashMonitor } from './diagnostics';
 import type { SqlDriver } from './sqlDriver';
+import type { ViewCapturer } from './viewCapturer';
+import type { FlowerRecognizer } from './flowerRecognizer';
+import type { TextRecognizer } from './textRecognizer';
+import type { ImagePicker } from './imagePicker';
+import type { PhotoStorage } from './photoStorage';
+import type { BackgroundTaskScheduler } from './backgroundTaskScheduler';
+import type { NotificationScheduler } from './notificationScheduler';
+import type { ServerConnection } from './serverConnection';
+import type { DocumentStorage } from './documentStorage';
+import type { Billing } from './billing';
+import type { SystemUiMonitor } from './systemUiMonitor';
+import type { WidgetPublisher } from './widgetPublisher';
+import type { Printer } from './printer';
+import type { CloudStorage } from './cloudStorage';
 
 /** Every device capability that the app uses. Only an entry point constructs them. */
 export interface Services {
@@ -29,4 +45,22 @@ export interface Services {
   secureStorage: SecureStorage;
   splashScreen: SplashScreen;
   sqlDriver: SqlDriver;
+  viewCapturer: ViewCapturer;
+  flowerRecognizer: FlowerRecognizer;
+  textRecognizer: TextRecognizer;
+  imagePicker: ImagePicker;
+  photoStorage: PhotoStorage;
+  backgroundTaskScheduler: BackgroundTaskScheduler;
+  notificationScheduler: NotificationScheduler;
+  serverConnection: ServerConnection;
+  documentStorage: DocumentStorage;
+  billing: Billing;
+  biometricAuthenticator: BiometricAuthenticator;
+  appSwitcherGuard: AppSwitcherGuard;
+  appInfo: AppInfo;
+  crashMonitor: CrashMonitor;
+  systemUiMonitor: SystemUiMonitor;
+  widgetPublisher: WidgetPublisher;
+  printer: Printer;
+  cloudStorage: CloudStorage;
 }

@@ -9,14 +9,10 @@ import {
 } from '@reduxjs/toolkit/query/react';
 
 import type { Reader, Topic, Transaction } from '../db/database';
+import type { Page } from '../db/sql';
 import type { AppContext } from './appContext';
 
 export const PAGE_SIZE = 30;
-
-export interface Page {
-  limit: number;
-  offset: number;
-}
 
 type Operation = (context: AppContext) => Promise<unknown>;
 type BaseQuery = BaseQueryFn<Operation, unknown, SerializedError>;

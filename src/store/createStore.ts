@@ -10,6 +10,7 @@ import { databaseApi, serviceApi } from './api';
 import type { AppContext } from './appContext';
 import { clockSlice } from './clockSlice';
 import { orderDraftSlice } from './orderDraftSlice';
+import { createTelemetryMiddleware } from './telemetry';
 
 const rootReducer = combineSlices(databaseApi, serviceApi, clockSlice, orderDraftSlice);
 
@@ -27,6 +28,6 @@ export function createStore(context: AppContext): AppStore {
         // Both development checks walk every cached row on each action.
         immutableCheck: false,
         serializableCheck: false,
-      }).concat(databaseApi.middleware, serviceApi.middleware),
+      }).concat(databaseApi.middleware, serviceApi.middleware, createTelemetryMiddleware(context)),
   });
 }

@@ -1,6 +1,7 @@
 import { NewerDatabaseError } from '../db/migrateDatabase';
 import type { Services } from '../services/services';
 import { loadAppContext, type AppContext } from './appContext';
+import { appLockApi } from './appLock';
 import { createStore, type AppStore } from './createStore';
 import { shopApi } from './shop';
 
@@ -14,6 +15,7 @@ export async function startApp(services: Services): Promise<StartupResult> {
     const context = await loadAppContext(services);
     const store = createStore(context);
     await store.dispatch(shopApi.endpoints.getShop.initiate()).unwrap();
+    await store.dispatch(appLockApi.endpoints.getIsAppLockOn.initiate()).unwrap();
     return { context, store };
   } catch (error) {
     return { failure: error instanceof NewerDatabaseError ? 'newer_database' : 'open_failed' };

@@ -1,14 +1,32 @@
 import type { Unsubscribe } from '../services/device';
 import { createTags, databaseApi } from './api';
 import type { AppContext } from './appContext';
+import { startEntitlementUpdates } from './billing';
 import { clockSlice } from './clockSlice';
 import type { AppStore } from './createStore';
 import { startLanguageUpdates } from './language';
+import { startPhotoMaintenance } from './photoFiles';
+import { startOrderPurge } from './purgeProcess';
+import { startPermissionUpdates } from './reminders/notificationPermission';
+import { startReminderUpdates } from './reminders/startReminderUpdates';
+import { startCloudSync } from './syncProcess';
+import { startTelemetry } from './telemetry';
 
 /** Work that runs for as long as the screens do. The returned function stops it. */
 type Process = (context: AppContext, store: AppStore) => Unsubscribe;
 
-const PROCESSES: Process[] = [startQueryRefresh, startClockUpdates, startLanguageUpdates];
+const PROCESSES: Process[] = [
+  startQueryRefresh,
+  startClockUpdates,
+  startLanguageUpdates,
+  startEntitlementUpdates,
+  startPhotoMaintenance,
+  startTelemetry,
+  startReminderUpdates,
+  startPermissionUpdates,
+  startOrderPurge,
+  startCloudSync,
+];
 
 export function startProcesses(context: AppContext, store: AppStore): Unsubscribe {
   const stopFunctions = PROCESSES.map((startProcess) => startProcess(context, store));

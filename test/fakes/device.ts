@@ -9,6 +9,7 @@ import type {
   NetworkMonitor,
   SecureStorage,
 } from '../../src/services/device';
+import type { Printer } from '../../src/services/printer';
 import { createEmitter } from './emitter';
 
 export interface FakeClock extends Clock {
@@ -115,4 +116,9 @@ export function createFakeSecureStorage(): SecureStorage {
     setItem: async (key, value) => void values.set(key, value),
     deleteItem: async (key) => void values.delete(key),
   };
+}
+
+export function createFakePrinter(): Printer & { printedPages: string[] } {
+  const printedPages: string[] = [];
+  return { printedPages, printHtml: async (html) => void printedPages.push(html) };
 }

@@ -20,8 +20,8 @@ jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => ({
 
 configure({ asyncUtilTimeout: 15_000 });
 
-/** react-native-toast-notifications still imports React Native's deprecated SafeAreaView. */
-const TOAST_LIBRARY_WARNING = 'SafeAreaView has been deprecated';
+/** Deprecations that react-native-toast-notifications and react-native-modal cause, once each. */
+const LIBRARY_DEPRECATION = /^(SafeAreaView|InteractionManager) has been deprecated/;
 
 let warnings: string[] = [];
 
@@ -36,9 +36,7 @@ beforeEach(() => {
 });
 
 afterEach(() => {
-  const unexpectedWarnings = warnings.filter(
-    (warning) => !warning.startsWith(TOAST_LIBRARY_WARNING),
-  );
+  const unexpectedWarnings = warnings.filter((warning) => !LIBRARY_DEPRECATION.test(warning));
   warnings = [];
   expect(unexpectedWarnings).toEqual([]);
 });

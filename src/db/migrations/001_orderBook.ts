@@ -49,6 +49,7 @@ CREATE TABLE orders (
   is_collected_on_delivery INTEGER NOT NULL,
   description TEXT NOT NULL,
   first_flower_name TEXT,
+  search_text TEXT NOT NULL DEFAULT '',
   recipient_name TEXT,
   recipient_phone TEXT,
   address TEXT,
@@ -65,9 +66,14 @@ CREATE INDEX orders_by_due_time
   WHERE deleted_at IS NULL;
 CREATE INDEX orders_by_customer
   ON orders (customer_id, deleted_at, cancelled_at, due_at, total, paid_amount);
+CREATE INDEX orders_for_search
+  ON orders (due_at, number, search_text, status, cancelled_at, total, paid_amount, deleted_at)
+  WHERE deleted_at IS NULL;
 CREATE INDEX open_orders ON orders (due_at, status)
   WHERE deleted_at IS NULL AND cancelled_at IS NULL AND status <> 'delivered';
 CREATE INDEX unpaid_orders ON orders (due_at, status, total, paid_amount, customer_id)
+  WHERE deleted_at IS NULL AND cancelled_at IS NULL AND total > paid_amount;
+CREATE INDEX unpaid_deliveries ON orders (delivered_at)
   WHERE deleted_at IS NULL AND cancelled_at IS NULL AND total > paid_amount;
 CREATE INDEX deleted_orders ON orders (deleted_at) WHERE deleted_at IS NOT NULL;
 

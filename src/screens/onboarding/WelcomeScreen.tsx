@@ -10,7 +10,9 @@ import { Screen } from '../../components/Screen';
 import { TextButton } from '../../components/TextButton';
 import { useFormatters } from '../../hooks/useFormatters';
 import type { ScreenProps } from '../../navigation/types';
+import { RestoreButton } from '../backup/RestoreButton';
 import { LANGUAGE_NAMES, useLanguagePicker } from '../settings/useLanguagePicker';
+import { CloudShopCard } from '../sync/CloudShopCard';
 
 export function WelcomeScreen({ navigation }: ScreenProps<'Welcome'>): ReactNode {
   const { t } = useTranslation();
@@ -58,7 +60,9 @@ export function WelcomeScreen({ navigation }: ScreenProps<'Welcome'>): ReactNode
       </View>
 
       <View className="gap-2">
+        <CloudShopCard />
         <Button label={t('onboarding.start')} onPress={() => navigation.navigate('ShopSetup')} />
+        <RestoreButton />
       </View>
     </Screen>
   );

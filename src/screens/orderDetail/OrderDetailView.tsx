@@ -15,6 +15,7 @@ import { formatOrderNumber } from '../../domain/order';
 import type { OrderDetail } from '../../domain/orderDetail';
 import { isOpenStatus } from '../../domain/status';
 import { PaymentSection } from '../payments/PaymentSection';
+import { PhotoSection } from '../photos/PhotoSection';
 import { ActivityLog } from './ActivityLog';
 import { CustomerCard } from './CustomerCard';
 import { FeedbackSection } from './FeedbackSection';
@@ -82,8 +83,12 @@ export function OrderDetailView({ detail }: { detail: OrderDetail }): ReactNode 
     <Screen header={header} footer={footer}>
       <CustomerCard detail={detail} />
       <PaymentSection detail={detail} />
+      <PhotoSection detail={detail} />
       {order.pricing.lines.some((line) => line.flowers.length > 0) && (
-        <Section title={t('orderDetail.flowersSection')}>
+        <Section
+          title={t('orderDetail.flowersSection')}
+          action={{ label: t('peakDay.ticket.ticket'), onPress: actions.openTicket }}
+        >
           <LineFlowers lines={order.pricing.lines} />
         </Section>
       )}

@@ -19,6 +19,7 @@ export interface OrderActions {
   editOrder(): void;
   repeatOrder(): void;
   openInvoice(): void;
+  openTicket(): void;
   cancelOrder(): void;
   reopenOrder(): void;
   deleteOrder(): void;
@@ -59,6 +60,7 @@ export function useOrderActions(detail: OrderDetail): OrderActions {
     editOrder: () => navigation.navigate('OrderWizard', { editOrderId: orderId }),
     repeatOrder: () => navigation.navigate('OrderWizard', { repeatOrderId: orderId }),
     openInvoice: () => navigation.navigate('Invoice', { orderId }),
+    openTicket: () => navigation.navigate('Ticket', { orderId }),
     cancelOrder,
     reopenOrder: () => toast.runOrShowError(() => reopenOrder(orderId).unwrap()),
     deleteOrder: confirmDeletion,

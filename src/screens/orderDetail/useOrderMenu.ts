@@ -21,6 +21,12 @@ export function useOrderMenu(
   function listOptions(): MenuOption[] {
     const options: MenuOption[] = [
       { value: actions.repeatOrder, title: t('orderDetail.orderAgain'), icon: 'repeat' },
+      {
+        value: actions.openTicket,
+        title: t('peakDay.ticket.title'),
+        icon: 'print-outline',
+        tone: 'warning',
+      },
     ];
     const previousStatus = getPreviousStatus(status);
     if (previousStatus) {

@@ -12,6 +12,7 @@ import { useShop } from '../../hooks/useShop';
 import { useToast } from '../../hooks/useToast';
 import { useUpdateShopMutation } from '../../store/shop';
 import { BankAccountFields } from './BankAccountFields';
+import { TestQrSection } from './TestQrSection';
 import { useBankAccountForm } from './useShopForms';
 
 export function BankDetailsScreen(): ReactNode {
@@ -48,6 +49,7 @@ export function BankDetailsScreen(): ReactNode {
       footer={<Button label={t('common.save')} className="flex-1" onPress={saveBankAccount} />}
     >
       <BankAccountFields form={form} />
+      <TestQrSection form={form} />
       {shop.bankAccount && (
         <TextButton label={t('settings.bank.remove')} color="danger" onPress={removeBankAccount} />
       )}

@@ -11,8 +11,16 @@ import { Section } from '../../components/Section';
 import { StackHeader } from '../../components/StackHeader';
 import { describeBankAccount } from '../../domain/bankAccount';
 import { formatPhone } from '../../domain/phone';
+import { DELETED_ORDER_RETENTION_DAYS } from '../../domain/tombstone';
 import { useShop } from '../../hooks/useShop';
 import type { ScreenProps } from '../../navigation/types';
+import { AboutRow, AnalyticsRow } from '../about/PrivacyRows';
+import { BackupRow } from '../backup/BackupRow';
+import { ExportRow } from '../export/ExportRow';
+import { AppLockRow } from '../lock/AppLockRow';
+import { PlanRow } from '../pro/PlanRow';
+import { RemindersRow } from '../reminders/RemindersRow';
+import { SyncRow } from '../sync/SyncRow';
 import { LanguageRow } from './LanguageRow';
 
 export function SettingsScreen({ navigation }: ScreenProps<'Settings'>): ReactNode {
@@ -51,9 +59,34 @@ export function SettingsScreen({ navigation }: ScreenProps<'Settings'>): ReactNo
         </RowGroup>
       </Section>
 
+      <Section title={t('pro.badge')}>
+        <RowGroup>
+          <PlanRow />
+          <SyncRow />
+          <AppLockRow />
+          <ExportRow />
+        </RowGroup>
+      </Section>
+
+      <Section title={t('settings.dataSection')}>
+        <RowGroup>
+          <BackupRow />
+          <ListRow
+            icon="trash-outline"
+            tone="neutral"
+            title={t('search.deleted.title')}
+            subtitle={t('search.deleted.subtitle', { dayCount: DELETED_ORDER_RETENTION_DAYS })}
+            onPress={() => navigation.navigate('RecentlyDeleted')}
+          />
+        </RowGroup>
+      </Section>
+
       <Section title={t('settings.appSection')}>
         <RowGroup>
+          <RemindersRow />
           <LanguageRow />
+          <AnalyticsRow />
+          <AboutRow />
         </RowGroup>
       </Section>
     </Screen>

@@ -11,17 +11,19 @@ import {
   type TodayData,
   type TodayFilter,
 } from '../../domain/today';
+import type { OrderSelection } from '../../hooks/useOrderSelection';
 import { useNow } from '../../store/hooks';
+import { TodayBanners } from './TodayBanners';
 import { TodaySummary } from './TodaySummary';
 
 interface TodayListProps {
   today: TodayData;
   filter: TodayFilter;
   onChangeFilter: (filter: TodayFilter) => void;
-  banners: ReactNode;
+  selection: OrderSelection;
 }
 
-export function TodayList({ today, filter, onChangeFilter, banners }: TodayListProps): ReactNode {
+export function TodayList({ today, filter, onChangeFilter, selection }: TodayListProps): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const groups = groupTodayOrders(today, useNow());
@@ -51,11 +53,13 @@ export function TodayList({ today, filter, onChangeFilter, banners }: TodayListP
         ? { label: t('today.showEarlier'), onPress: loadEarlierOrders }
         : undefined,
       orders: groups.lateOrders,
+      isSelectable: true,
     },
     {
       key: 'pending',
       title: t('today.daySection', { count: groups.pendingOrders.length }),
       orders: groups.pendingOrders,
+      isSelectable: true,
       emptyMessage: isDayEmpty ? emptyMessage : undefined,
     },
     {
@@ -83,17 +87,20 @@ export function TodayList({ today, filter, onChangeFilter, banners }: TodayListP
   return (
     <OrderList
       sections={filter.status ? daySections : [...daySections, ...otherSections]}
+      selection={selection}
       onEndReached={loadLaterOrders}
       header={
-        <View className="gap-3 pb-1 pt-4">
-          {banners}
-          <TodaySummary
-            today={today}
-            selectedStatus={filter.status}
-            onSelectStatus={(status) => onChangeFilter({ ...filter, status })}
-            onOpenDebts={openDebts}
-          />
-        </View>
+        selection.selectedIds ? undefined : (
+          <View className="gap-3 pb-1 pt-4">
+            <TodayBanners />
+            <TodaySummary
+              today={today}
+              selectedStatus={filter.status}
+              onSelectStatus={(status) => onChangeFilter({ ...filter, status })}
+              onOpenDebts={openDebts}
+            />
+          </View>
+        )
       }
     />
   );

@@ -11,9 +11,14 @@ import { Screen } from '../../components/Screen';
 import { TabHeader } from '../../components/TabHeader';
 import { DEFAULT_TODAY_FILTER } from '../../domain/today';
 import { useFormatters } from '../../hooks/useFormatters';
+import { useOrderSelection } from '../../hooks/useOrderSelection';
 import { useShop } from '../../hooks/useShop';
 import { useTodayStart } from '../../store/hooks';
 import { useGetTodayQuery } from '../../store/orders';
+import { SearchButton } from '../search/SearchButton';
+import { SelectionActions } from '../selection/SelectionActions';
+import { SelectionHeader } from '../selection/SelectionHeader';
+import { TodayBanners } from './TodayBanners';
 import { TodayList } from './TodayList';
 
 export function TodayScreen(): ReactNode {
@@ -25,44 +30,57 @@ export function TodayScreen(): ReactNode {
   const [filter, setFilter] = useState(DEFAULT_TODAY_FILTER);
   const todayQuery = useGetTodayQuery({ ...filter, dayStart });
 
-  const banners = null;
+  const { overdueOrders = [], dayOrders = [] } = todayQuery.data ?? {};
+  const selection = useOrderSelection([...overdueOrders, ...dayOrders]);
+  const isSelecting = selection.selectedIds !== null;
+
+  const header = (
+    <TabHeader
+      title={t('today.title')}
+      subtitle={`${formatDay(dayStart)} · ${shop.name}`}
+      actions={
+        <>
+          <SearchButton />
+          <IconButton
+            icon="settings-outline"
+            variant="outlined"
+            label={t('settings.title')}
+            onPress={() => navigation.navigate('Settings')}
+          />
+        </>
+      }
+    />
+  );
 
   return (
     <Screen
       layout="fill"
-      header={
-        <TabHeader
-          title={t('today.title')}
-          subtitle={`${formatDay(dayStart)} · ${shop.name}`}
-          actions={
-            <>
-              <IconButton
-                icon="settings-outline"
-                variant="outlined"
-                label={t('settings.title')}
-                onPress={() => navigation.navigate('Settings')}
-              />
-            </>
-          }
-        />
-      }
+      header={isSelecting ? <SelectionHeader selection={selection} /> : header}
+      footer={isSelecting && <SelectionActions selection={selection} />}
     >
       <QueryBoundary query={todayQuery}>
         {(today) =>
           today.hasOrders ? (
-            <TodayList today={today} filter={filter} onChangeFilter={setFilter} banners={banners} />
+            <TodayList
+              today={today}
+              filter={filter}
+              onChangeFilter={setFilter}
+              selection={selection}
+            />
           ) : (
             <ScrollView contentContainerClassName="grow gap-3 p-4 pb-16">
-              {banners}
+              <TodayBanners />
               <EmptyState title={t('today.emptyTitle')} message={t('today.emptyMessage')} />
             </ScrollView>
           )
         }
       </QueryBoundary>
-      <FloatingButton
-        label={t('common.newOrder')}
-        onPress={() => navigation.navigate('OrderWizard')}
-      />
+      {!isSelecting && (
+        <FloatingButton
+          label={t('common.newOrder')}
+          onPress={() => navigation.navigate('OrderWizard')}
+        />
+      )}
     </Screen>
   );
 }

@@ -1,0 +1,18 @@
+import type { ReactNode } from 'react';
+
+import { BackupNudge } from '../backup/BackupNudge';
+import { LapseBanner } from '../pro/LapseBanner';
+import { ReminderBanner } from '../reminders/ReminderBanner';
+import { SyncBanner } from '../sync/SyncBanner';
+
+/** Each banner renders nothing unless it needs the owner's attention. */
+export function TodayBanners(): ReactNode {
+  return (
+    <>
+      <ReminderBanner />
+      <LapseBanner />
+      <SyncBanner />
+      <BackupNudge />
+    </>
+  );
+}
