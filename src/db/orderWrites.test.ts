@@ -1,10 +1,6 @@
 import { openTestDatabase, writeChanges } from '../../test/helpers/database';
-import {
-  buildDraft,
-  buildLine,
-  buildOrderInput,
-  VND_CONTEXT,
-} from '../../test/helpers/orderDrafts';
+import { buildLine, buildOrderInput, VND_CONTEXT } from '../../test/helpers/orderDrafts';
+import { readAllRows } from '../../test/helpers/readAllRows';
 import {
   buildCustomer,
   buildOrder,
@@ -14,13 +10,12 @@ import {
 } from '../../test/helpers/records';
 import { ORDER_NUMBER_SUFFIX_SETTING } from '../domain/deviceSetting';
 import type { OrderDetail } from '../domain/orderDetail';
-import { ORDER_DRAFT_SETTING, type OrderDraft } from '../domain/orderDraft/draft';
+import type { OrderDraft } from '../domain/orderDraft/draft';
 import { createEditDraft, findDepositPayment } from '../domain/orderDraft/fromOrder';
 import { createOrderInput, type OrderEdit } from '../domain/orderDraft/orderInput';
 import type { Database } from './database';
-import { readSetting, writeSetting } from './deviceSettings';
+import { writeSetting } from './deviceSettings';
 import { queryOrderDetail } from './orderDetail';
-import { saveDraftAsOrder, storeDraft } from './orderDraft';
 import { createOrder, updateOrder } from './orderWrites';
 import { queryRecords } from './records';
 
@@ -32,15 +27,6 @@ function saveOrder(database: Database, overrides: Partial<OrderDraft> = {}): Pro
 
 async function readDetail(database: Database, orderId = 'new-order'): Promise<OrderDetail> {
   return (await database.read((reader) => queryOrderDetail(reader, orderId)))!;
-}
-
-async function readAllRows(database: Database): Promise<unknown[]> {
-  return database.read(async (reader) => {
-    const tables = await reader.query<{ name: string }>(
-      "SELECT name FROM sqlite_schema WHERE type = 'table'",
-    );
-    return Promise.all(tables.map(({ name }) => reader.query(`SELECT * FROM ${name}`)));
-  });
 }
 
 describe('creating an order', () => {
@@ -134,45 +120,6 @@ describe('creating an order', () => {
     const { database } = await openTestDatabase([buildCustomer({ deletedAt: 1 })]);
     await saveOrder(database, { selectedCustomer: SELECTED_CUSTOMER });
     expect((await readDetail(database)).order.customerId).not.toBe(CUSTOMER_ID);
-  });
-});
-
-describe('saving the draft as an order', () => {
-  const draft = buildDraft({ deposit: '200k', samplePhotoId: 'photo-1' });
-  const input = createOrderInput(draft, VND_CONTEXT);
-
-  async function openDatabaseWithDraft() {
-    const context = await openTestDatabase();
-    await context.database.write((transaction) => storeDraft(transaction, draft));
-    return context;
-  }
-
-  test('clears the draft, also when a late change to it is stored afterwards', async () => {
-    const { database } = await openDatabaseWithDraft();
-    await database.write((transaction) => saveDraftAsOrder(transaction, input));
-    await database.write((transaction) => storeDraft(transaction, draft));
-    expect(await database.read((reader) => readSetting(reader, ORDER_DRAFT_SETTING))).toBeNull();
-  });
-
-  test('leaves the draft and no partial order, whichever statement fails', async () => {
-    const reference = await openDatabaseWithDraft();
-    let statementCount = 0;
-    reference.services.sqlDriver.onStatement = () => void (statementCount += 1);
-    await reference.database.write((transaction) => saveDraftAsOrder(transaction, input));
-    expect(statementCount).toBeGreaterThan(10);
-
-    const { database, services } = await openDatabaseWithDraft();
-    const rowsBefore = await readAllRows(database);
-    for (let failingIndex = 0; failingIndex < statementCount; failingIndex += 1) {
-      let statementIndex = 0;
-      services.sqlDriver.onStatement = () => {
-        if (statementIndex++ === failingIndex) throw new Error('disk full');
-      };
-      await expect(
-        database.write((transaction) => saveDraftAsOrder(transaction, input)),
-      ).rejects.toThrow('disk full');
-      expect(await readAllRows(database)).toEqual(rowsBefore);
-    }
   });
 });
 
@@ -279,6 +226,12 @@ describe('editing an order of 500,000 with a deposit of 200,000', () => {
   test('records a requested deposit when Received is switched on', async () => {
     const { database } = await openOrderDatabase([]);
     expect((await editOrder(database, { isDepositReceived: true })).paidAmount).toBe(200_000);
+  });
+
+  test('leaves the payments alone when the deposit was refunded', async () => {
+    const refund = buildPayment({ kind: 'refund', amount: -200_000 });
+    const { database } = await openOrderDatabase([buildPayment(), refund]);
+    expect((await editOrder(database, { deposit: '300k' })).paidAmount).toBe(0);
   });
 
   test('adds no payment when the deposit was paid in parts', async () => {

@@ -9,7 +9,7 @@ import { createActivityChange } from './activity';
 import { applyChanges } from './applyChanges';
 import type { Reader, Transaction } from './database';
 import { readSetting } from './deviceSettings';
-import { createPaymentChanges } from './payments';
+import { createPaymentChanges, voidPayment } from './payments';
 import { findEntity, getEntity, queryEntities } from './records';
 import { queryOneRow } from './sql';
 
@@ -74,8 +74,8 @@ export async function updateOrder(transaction: Transaction, edit: OrderEdit): Pr
     ...(edits.length > 0
       ? [createActivityChange(transaction, order.id, { action: 'edited', edits })]
       : []),
-    ...(await listDepositCorrections(transaction, edit)),
   ]);
+  await correctDeposit(transaction, edit);
 }
 
 /** Counts purged orders too, so a number is never issued twice. */
@@ -147,15 +147,15 @@ function createDepositChanges(
 }
 
 /** A payment is never edited in place: a changed deposit is voided and entered again on its date. */
-async function listDepositCorrections(
+async function correctDeposit(
   transaction: Transaction,
   { original, edited, depositPaymentId }: OrderEdit,
-): Promise<LocalChange[]> {
+): Promise<void> {
   const { orderId, fields } = edited;
   const isUnchanged =
     original.depositMethod === edited.depositMethod &&
     original.fields.depositAmount === fields.depositAmount;
-  if (isUnchanged) return [];
+  if (isUnchanged) return;
 
   const deposits = await queryEntities(
     transaction,
@@ -164,21 +164,14 @@ async function listDepositCorrections(
     [orderId],
   );
   const replaced = deposits.find((payment) => payment.id === depositPaymentId);
-  const changes: LocalChange[] = [];
-  if (replaced) {
-    const { id, amount, method } = replaced;
-    changes.push(
-      { type: 'payment', id, fields: { voidedAt: transaction.now } },
-      createActivityChange(transaction, orderId, { action: 'payment_voided', amount, method }),
-    );
-  }
+  if (replaced) await voidPayment(transaction, replaced.id);
+
   const isRecorded = deposits.some(
     (payment) => payment !== replaced && payment.amount === fields.depositAmount,
   );
-  if (!isRecorded) {
-    changes.push(...createDepositChanges(transaction, edited, replaced?.paidAt ?? transaction.now));
-  }
-  return changes;
+  if (isRecorded) return;
+  const paidAt = replaced?.paidAt ?? transaction.now;
+  await applyChanges(transaction, createDepositChanges(transaction, edited, paidAt));
 }
 
 function createSamplePhotoChanges(

@@ -9,11 +9,12 @@ import { selectCustomer } from '../domain/orderDraft/customer';
 import {
   createBlankDraft,
   ORDER_DRAFT_SETTING,
+  resumeDraft,
   type DraftUpdate,
   type MoneyFormat,
   type OrderDraft,
 } from '../domain/orderDraft/draft';
-import { suggestDueTime, suggestDueTimeOnDay } from '../domain/orderDraft/dueTime';
+import { suggestDueTimeOnDay } from '../domain/orderDraft/dueTime';
 import { createRepeatDraft } from '../domain/orderDraft/fromOrder';
 import type { AppContext } from './appContext';
 import type { RootState } from './createStore';
@@ -55,9 +56,8 @@ export function loadDraft(origin: DraftOrigin, format: MoneyFormat): Thunk<Promi
       return { resumedOrderId: null, requestedDraft: null };
     }
 
-    const dueAt = unfinishedDraft.isDueTimeChosen ? unfinishedDraft.dueAt : suggestDueTime(now);
     const status = hasStoreFailed ? 'store_failed' : 'stored';
-    dispatch(openDraft({ draft: { ...unfinishedDraft, dueAt }, status }));
+    dispatch(openDraft({ draft: resumeDraft(unfinishedDraft, now), status }));
     return { resumedOrderId: unfinishedDraft.orderId, requestedDraft: requestedDraft ?? null };
   };
 }

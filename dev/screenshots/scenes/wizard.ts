@@ -12,7 +12,7 @@ async function takeReturningCustomerOrder(context: SceneContext): Promise<void> 
   await tapControl(t('common.newOrder'));
   await waitForText(t('wizard.steps.customer'));
   await captureScreen('customer-blank');
-  await typeText(t('wizard.phone'), '090');
+  await typeText(t('wizard.phone'), '0901');
   await waitForText(/^090 123 4567/);
   await captureScreen('customer-suggestions');
   await tapControl('090 123 4567');

@@ -110,6 +110,13 @@ export function createBlankDraft(orderId: string, now: number): OrderDraft {
   };
 }
 
+/** Renews a suggested time that the user has not reached yet. One that they have seen stays. */
+export function resumeDraft(draft: OrderDraft, now: number): OrderDraft {
+  const isBeforeDeliveryStep = draft.step === 'customer' || draft.step === 'product';
+  if (draft.isDueTimeChosen || !isBeforeDeliveryStep) return draft;
+  return { ...draft, dueAt: suggestDueTime(now) };
+}
+
 export function isBlank(text: string): boolean {
   return text.trim() === '';
 }

@@ -1,4 +1,6 @@
+import { buildDraft } from '../../../test/helpers/orderDrafts';
 import { getDayStart } from '../dates';
+import { resumeDraft } from './draft';
 import { listCommonTimes, moveToDay, suggestDueTime, suggestDueTimeOnDay } from './dueTime';
 
 function parseTime(dayAndTime: string): number {
@@ -27,4 +29,14 @@ test('choosing another day keeps the clock time', () => {
 test('common times that have passed are not offered', () => {
   const now = parseTime('08T18:30');
   expect(listCommonTimes(now, now)).toEqual([parseTime('08T19:00'), parseTime('08T20:00')]);
+});
+
+test('a resumed draft gets a new suggestion before its Delivery step', () => {
+  const draft = buildDraft({ step: 'product', dueAt: parseTime('07T12:00') });
+  expect(resumeDraft(draft, parseTime('08T10:00')).dueAt).toBe(parseTime('08T12:00'));
+});
+
+test('a resumed draft keeps a suggestion that the user has passed', () => {
+  const draft = buildDraft({ step: 'payment', dueAt: parseTime('07T12:00') });
+  expect(resumeDraft(draft, parseTime('08T10:00')).dueAt).toBe(parseTime('07T12:00'));
 });

@@ -1,5 +1,5 @@
 import type { OrderDetail } from '../orderDetail';
-import type { Payment } from '../payment';
+import { canVoidPayment, type Payment } from '../payment';
 import { selectCustomer } from './customer';
 import { createBlankDraft, formatDraftAmount, type MoneyFormat, type OrderDraft } from './draft';
 import { createDraftLine } from './lines';
@@ -44,18 +44,19 @@ export function createEditDraft(detail: OrderDetail, format: MoneyFormat): Order
   };
 }
 
-/** Returns the payment that is exactly the agreed deposit. */
-export function findDepositPayment({ order, payments }: OrderDetail): Payment | null {
+/** Returns the payment that is exactly the agreed deposit, unless it has been refunded. */
+export function findDepositPayment({ order, payments, paidAmount }: OrderDetail): Payment | null {
   const payment = payments.find(
     ({ kind, amount, voidedAt }) =>
       kind === 'deposit' && amount === order.depositAmount && voidedAt === null,
   );
-  return payment ?? null;
+  return payment && canVoidPayment(payment, paidAmount) ? payment : null;
 }
 
 /** False when other payments may already cover the deposit, so "Received" would count it twice. */
 export function canEditDepositPayment(detail: OrderDetail): boolean {
-  return detail.paidAmount === 0 || findDepositPayment(detail) !== null;
+  const hasPayments = detail.payments.some((payment) => payment.voidedAt === null);
+  return !hasPayments || findDepositPayment(detail) !== null;
 }
 
 /** Returns the amount paid apart from the deposit that the form shows. */

@@ -12,7 +12,8 @@ import { MAX_NAME_LENGTH } from '../../domain/limits';
 import { completeFlowerName } from '../../domain/orderDraft/pastProducts';
 import { normalizeText } from '../../domain/text';
 import { useFormatters } from '../../hooks/useFormatters';
-import { capitalizeName, FlowerLabel } from './FlowerLabel';
+import { capitalizeText } from '../../i18n/capitalizeText';
+import { FlowerLabel } from './FlowerLabel';
 import { useUsedFlowers } from './usePastProducts';
 
 const SUGGESTION_COUNT = 10;
@@ -42,7 +43,7 @@ export function FlowerSheet({
     <BottomSheet
       isFullHeight
       isVisible={isVisible}
-      title={replacedName ? capitalizeName(replacedName) : t('wizard.flowers.add')}
+      title={replacedName ? capitalizeText(replacedName) : t('wizard.flowers.add')}
       onClose={onClose}
       onHidden={() => setTypedText(null)}
       header={

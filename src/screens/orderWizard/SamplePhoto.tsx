@@ -7,8 +7,8 @@ import { SamplePhotoField } from '../../components/photos/SamplePhotoField';
 import { findFlower, toggleFlower, updateLine } from '../../domain/orderDraft/lines';
 import { completeFlowerName } from '../../domain/orderDraft/pastProducts';
 import { useFormatters } from '../../hooks/useFormatters';
+import { capitalizeText } from '../../i18n/capitalizeText';
 import { useDraftForm, type LineProps } from './DraftFormContext';
-import { capitalizeName } from './FlowerLabel';
 import { useUsedFlowers } from './usePastProducts';
 
 const FALLBACK_FLOWER_COUNT = 4;
@@ -42,7 +42,7 @@ export function SamplePhoto({ line, lineIndex }: LineProps): ReactNode {
               <Chip
                 key={name}
                 icon="add"
-                label={capitalizeName(name)}
+                label={capitalizeText(name)}
                 isSelected={findFlower(line, name) !== -1}
                 onPress={() =>
                   updateDraft((current) =>
