@@ -1,6 +1,8 @@
 import type { RecordType } from '../domain/records';
+import type { SqlValue } from '../services/sqlDriver';
 import type { Reader, Transaction } from './database';
-import { JSON_LIST } from './sql';
+import { JSON_LIST, queryOneRow } from './sql';
+import { RECORD_TYPES, TABLES } from './tables';
 
 export type Transport = 'icloud' | 'staff';
 export type ChangeSource = 'local' | 'backup' | Transport;
@@ -27,6 +29,13 @@ export async function disableTransport(
   await transaction.run('DELETE FROM enabled_transports WHERE transport = ?', [transport]);
 }
 
+export async function isTransportEnabled(reader: Reader, transport: Transport): Promise<boolean> {
+  const rows = await reader.query('SELECT 1 FROM enabled_transports WHERE transport = ?', [
+    transport,
+  ]);
+  return rows.length > 0;
+}
+
 /** A record that is already pending gets a new sequence number, so `clearPending` keeps it. */
 export async function markPending(
   transaction: Transaction,
@@ -40,6 +49,45 @@ export async function markPending(
      WHERE transport <> ?`,
     [type, JSON.stringify(records.map((record) => record.id)), source],
   );
+}
+
+/** Marks the stored records that `clause` selects. The transport must be enabled. */
+export async function markRowsPending(
+  transaction: Transaction,
+  transport: Transport,
+  type: RecordType,
+  clause: string,
+  parameters: readonly SqlValue[] = [],
+): Promise<void> {
+  await transaction.run(
+    `INSERT OR REPLACE INTO pending_changes (transport, record_type, record_id)
+     SELECT ?, ?, id FROM ${TABLES[type].name} ${clause}`,
+    [transport, type, ...parameters],
+  );
+}
+
+/** Marks every record and tombstone. The transport must be enabled. */
+export async function markAllPending(
+  transaction: Transaction,
+  transport: Transport,
+): Promise<void> {
+  for (const type of RECORD_TYPES) {
+    await markRowsPending(transaction, transport, type, 'ORDER BY rowid');
+  }
+  await transaction.run(
+    `INSERT OR REPLACE INTO pending_changes (transport, record_type, record_id)
+     SELECT ?, 'order', id FROM order_tombstones`,
+    [transport],
+  );
+}
+
+export async function countPendingChanges(reader: Reader, transport: Transport): Promise<number> {
+  const { pendingCount } = await queryOneRow<{ pendingCount: number }>(
+    reader,
+    'SELECT count(*) AS pendingCount FROM pending_changes WHERE transport = ?',
+    [transport],
+  );
+  return pendingCount;
 }
 
 export function queryPendingChanges(

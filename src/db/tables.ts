@@ -107,3 +107,6 @@ export const TABLES: { [Type in RecordType]: Table<Type> } = {
 };
 
 export const RECORD_TYPES = Object.keys(TABLES) as RecordType[];
+
+/** The types whose records have an `orderId` and are purged with that order. */
+export const ORDER_CHILD_TYPES = RECORD_TYPES.filter((type) => 'orderId' in TABLES[type].fields);

@@ -1,0 +1,38 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Banner } from '../../components/Banner';
+import type { SyncState } from '../../domain/cloudSync';
+import { STATE_STYLES } from './stateStyles';
+import { useSyncStatus } from './useSyncStatus';
+
+/** These last until the owner acts. A lapsed plan has a notice of its own. */
+const BLOCKED_STATES: readonly SyncState[] = [
+  'signed_out',
+  'account_changed',
+  'storage_full',
+  'other_shop',
+  'newer_format',
+];
+
+/** Tells Today that the book is still arriving, or that sync needs the owner. */
+export function SyncBanner(): ReactNode {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const status = useSyncStatus().data;
+  if (!status) return null;
+  const { state, progress } = status;
+  const isFirstSync = state === 'first_sync';
+  if (!isFirstSync && !BLOCKED_STATES.includes(state)) return null;
+
+  const percent = isFirstSync && progress !== null ? ` · ${Math.round(progress * 100)}%` : '';
+  return (
+    <Banner
+      icon={STATE_STYLES[state].icon}
+      tone={isFirstSync ? 'info' : 'warning'}
+      message={t(`sync.state.${state}.title`) + percent}
+      action={{ label: t('sync.view'), onPress: () => navigation.navigate('CloudSync') }}
+    />
+  );
+}
