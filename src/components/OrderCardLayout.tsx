@@ -33,8 +33,6 @@ interface OrderCardLayoutProps {
 /** The card that the owner's order lists and the staff's job list share. */
 export function OrderCardLayout(props: OrderCardLayoutProps): ReactNode {
   const { order } = props;
-  const { t } = useTranslation();
-  const location = order.fulfilment === 'pickup' ? t('common.pickup') : order.address;
   return (
     <Card isPadded={false}>
       <Pressable
@@ -44,25 +42,7 @@ export function OrderCardLayout(props: OrderCardLayoutProps): ReactNode {
         className="flex-row gap-3 px-3.5 pb-3 pt-3.5 active:bg-canvas"
       >
         {props.thumbnail}
-        <View className="flex-1 gap-px">
-          <Text numberOfLines={1} className="text-base font-bold text-ink">
-            {props.title}
-          </Text>
-          <Text numberOfLines={1} className="text-sm text-ink-soft">
-            {order.description}
-          </Text>
-          <View className="flex-row items-center gap-1">
-            <Icon
-              name={order.fulfilment === 'pickup' ? 'storefront-outline' : 'location-outline'}
-              size={13}
-              color="muted"
-            />
-            <Text numberOfLines={1} className="flex-1 text-xs text-muted">
-              {location ?? t('common.delivery')}
-            </Text>
-          </View>
-        </View>
-        <DueTime order={order} isDayShown={props.isDayShown} />
+        <OrderLines order={order} title={props.title} isDayShown={props.isDayShown} />
       </Pressable>
       <View className="mx-3.5 min-h-14 flex-row items-center gap-2 border-t border-fill py-1.5">
         <View className="flex-1 flex-row flex-wrap items-center gap-x-2 gap-y-1">
@@ -75,10 +55,12 @@ export function OrderCardLayout(props: OrderCardLayoutProps): ReactNode {
   );
 }
 
-function DueTime({
+/** Three lines, each with its own end note, so that a long note does not shorten the name. */
+function OrderLines({
   order,
+  title,
   isDayShown,
-}: Pick<OrderCardLayoutProps, 'order' | 'isDayShown'>): ReactNode {
+}: Pick<OrderCardLayoutProps, 'order' | 'title' | 'isDayShown'>): ReactNode {
   const { t } = useTranslation();
   const { formatDuration, formatRelativeDay, formatTime } = useFormatters();
   const todayStart = useTodayStart();
@@ -87,27 +69,50 @@ function DueTime({
     isLate(order, clock.now) ? clock.now - order.dueAt : null,
   );
   const isOtherDay = isDayShown && getDayStart(order.dueAt) !== todayStart;
+  const isPickup = order.fulfilment === 'pickup';
+
   return (
-    <View className="items-end gap-px">
-      <Text
-        maxFontSizeMultiplier={1.4}
-        className={`text-base font-bold ${delayMs === null ? 'text-ink' : 'text-danger'}`}
-      >
-        {formatTime(order.dueAt)}
-      </Text>
-      {delayMs !== null && (
-        <Text maxFontSizeMultiplier={1.3} className="text-xs font-semibold leading-5 text-danger">
-          {t('common.late', { duration: formatDuration(delayMs) })}
+    <View className="flex-1 gap-px">
+      <View className="flex-row items-center gap-2">
+        {/* The given name comes last, so a long name is shortened in the middle. */}
+        <Text
+          numberOfLines={1}
+          ellipsizeMode="middle"
+          className="flex-1 text-base font-bold text-ink"
+        >
+          {title}
         </Text>
-      )}
-      {delayMs === null && isOtherDay && (
-        <Text maxFontSizeMultiplier={1.3} className="text-xs font-semibold leading-5 text-ink-soft">
-          {formatRelativeDay(order.dueAt, todayStart)}
+        <Text
+          maxFontSizeMultiplier={1.4}
+          className={`text-base font-bold ${delayMs === null ? 'text-ink' : 'text-danger'}`}
+        >
+          {formatTime(order.dueAt)}
         </Text>
-      )}
-      <Text maxFontSizeMultiplier={1.3} className="text-xs text-muted">
-        #{order.displayNumber}
-      </Text>
+      </View>
+      <View className="flex-row items-center gap-2">
+        <Text numberOfLines={1} className="flex-1 text-sm text-ink-soft">
+          {order.description}
+        </Text>
+        {delayMs !== null && (
+          <Text maxFontSizeMultiplier={1.3} className="text-xs font-semibold text-danger">
+            {t('common.late', { duration: formatDuration(delayMs) })}
+          </Text>
+        )}
+        {delayMs === null && isOtherDay && (
+          <Text maxFontSizeMultiplier={1.3} className="text-xs font-semibold text-ink-soft">
+            {formatRelativeDay(order.dueAt, todayStart)}
+          </Text>
+        )}
+      </View>
+      <View className="flex-row items-center gap-1">
+        <Icon name={isPickup ? 'storefront-outline' : 'location-outline'} size={13} color="muted" />
+        <Text numberOfLines={1} className="flex-1 text-xs text-muted">
+          {isPickup ? t('common.pickup') : (order.address ?? t('orderDetail.noAddress'))}
+        </Text>
+        <Text maxFontSizeMultiplier={1.3} className="pl-1 text-xs text-muted">
+          #{order.displayNumber}
+        </Text>
+      </View>
     </View>
   );
 }

@@ -20,6 +20,7 @@ export function SwitchRow({ isOn, onChange, isDisabled, ...content }: SwitchRowP
         value={isOn}
         onValueChange={onChange}
         disabled={isDisabled}
+        aria-disabled={isDisabled}
         hitSlop={12}
         trackColor={{ false: colors.outline, true: colors.accent }}
         thumbColor={colors.surface}
