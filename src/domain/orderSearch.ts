@@ -18,15 +18,14 @@ export interface ParsedOrderQuery {
 }
 
 const WORD = /[\p{L}\p{N}][\p{L}\p{N}\p{M}]*/gu;
-const WORD_START = /^[\p{L}\p{N}]/u;
 /** Long enough to be the last digits of a phone. */
 const DIGIT_RUN = /^\d{3,}$/;
 /** "1042", "#1042B", or "DH1042" as a bank transfer's note has it. */
 const ORDER_NUMBER = /^(#|dh)? ?(\d{1,9})([a-z]?)$/;
 
-/** Folds `values` into one text in which a space precedes each word. */
+/** Folds `values` into one text in which the start of each word is marked. */
 export function createSearchText(values: readonly (string | null)[]): string {
-  return foldText(values.join(' ')).replace(WORD, ' $&').replace(/ +/g, ' ');
+  return foldText(values.join(' ')).replace(WORD, markWordStart);
 }
 
 /** A word matches the start of a word. A run of digits or of symbols matches anywhere. */
@@ -35,11 +34,19 @@ export function parseOrderQuery({
   region,
 }: Pick<OrderSearch, 'text' | 'region'>): ParsedOrderQuery {
   const [, marker, digits, letter] = ORDER_NUMBER.exec(foldText(text.slice(0, 20))) ?? [];
-  const terms = marker ? [`${digits}${letter}`] : parseCustomerQuery(text, region);
-  return {
-    substrings: terms.map((term) =>
-      marker || (WORD_START.test(term) && !DIGIT_RUN.test(term)) ? ` ${term}` : term,
-    ),
-    orderNumber: digits ? Number(digits) : null,
-  };
+  const orderNumber = digits ? Number(digits) : null;
+  if (marker) return { substrings: [markWordStart(`${digits}${letter}`)], orderNumber };
+
+  const substrings = parseCustomerQuery(text, region).map((term) =>
+    DIGIT_RUN.test(term) ? term : term.replace(WORD, markWordStart),
+  );
+  return { substrings, orderNumber };
+}
+
+/**
+ * A capital marks a word and "#" marks a number. SQLite scans for a substring by its first
+ * character, so these rare ones make a search twice as fast as a leading space would.
+ */
+function markWordStart(word: string): string {
+  return /^\d/.test(word) ? `#${word}` : word.charAt(0).toUpperCase() + word.slice(1);
 }
