@@ -1,8 +1,7 @@
-import { createServerConnection } from '../src/services/native/serverConnection';
 import { createFakeBilling } from '../test/fakes/billing';
 import { createFakeNetworkMonitor } from '../test/fakes/device';
-import { createFakeServerConnection } from '../test/fakes/serverConnection';
 import { createDevClock } from './devClock';
+import { createDevServerConnection } from './devServerConnection';
 import { createDevSqlDriver } from './devSqlDriver';
 
 const clock = createDevClock();
@@ -13,9 +12,6 @@ export const sharedOverrides = {
   billing: createFakeBilling(clock),
   clock,
   networkMonitor,
-  serverConnection: createFakeServerConnection(
-    networkMonitor,
-    createServerConnection(process.env.EXPO_PUBLIC_SERVER_URL),
-  ),
+  serverConnection: createDevServerConnection(networkMonitor),
   sqlDriver: createDevSqlDriver(),
 };

@@ -1,10 +1,11 @@
 import type { SqlConnection } from '../services/sqlDriver';
 import { ORDER_BOOK_SCHEMA } from './migrations/001_orderBook';
+import { STAFF_SCHEMA } from './migrations/002_staff';
 import { SYNC_SCHEMA } from './migrations/003_sync';
 import { runInTransaction } from './runInTransaction';
 
 /** Additive scripts. `user_version` counts those applied, so a released one is never edited. */
-const MIGRATIONS = [ORDER_BOOK_SCHEMA, SYNC_SCHEMA];
+const MIGRATIONS = [ORDER_BOOK_SCHEMA, STAFF_SCHEMA, SYNC_SCHEMA];
 
 export const SCHEMA_VERSION = MIGRATIONS.length;
 

@@ -8,10 +8,12 @@ import { CurrencyContext } from '../hooks/useFormatters';
 import { ShopContext } from '../hooks/useShop';
 import { TapNavigator } from '../screens/reminders/TapNavigator';
 import { useGetShopQuery } from '../store/shop';
+import { useGetStaffSessionQuery } from '../store/staffAccount';
 import { colors } from '../theme/colors';
 import { ONBOARDING_SCREENS } from './onboardingScreens';
 import { OWNER_SCREENS } from './ownerScreens';
 import { navigationRef, Stack } from './stack';
+import { STAFF_SCREENS } from './staffScreens';
 import { useScreenViewCounter } from './useScreenViewCounter';
 
 const THEME: Theme = {
@@ -22,6 +24,7 @@ const THEME: Theme = {
 export function RootNavigator(): ReactNode {
   const shopQuery = useGetShopQuery();
   const countScreenView = useScreenViewCounter();
+  const isStaff = useGetStaffSessionQuery().data?.role === 'staff';
   const shop = shopQuery.data;
   if (shop === undefined) {
     return (
@@ -30,6 +33,7 @@ export function RootNavigator(): ReactNode {
       </Screen>
     );
   }
+  const screensWithoutShop = isStaff ? STAFF_SCREENS : ONBOARDING_SCREENS;
   return (
     <ShopContext value={shop}>
       <CurrencyContext value={shop?.currency ?? DEFAULT_CURRENCY}>
@@ -41,7 +45,7 @@ export function RootNavigator(): ReactNode {
           documentTitle={{ enabled: false }}
         >
           <Stack.Navigator screenOptions={{ headerShown: false }}>
-            {shop ? OWNER_SCREENS : ONBOARDING_SCREENS}
+            {shop ? OWNER_SCREENS : screensWithoutShop}
           </Stack.Navigator>
           <TapNavigator />
         </NavigationContainer>

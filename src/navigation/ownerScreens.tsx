@@ -17,6 +17,9 @@ import { SearchScreen } from '../screens/search/SearchScreen';
 import { BankDetailsScreen } from '../screens/settings/BankDetailsScreen';
 import { SettingsScreen } from '../screens/settings/SettingsScreen';
 import { ShopProfileScreen } from '../screens/settings/ShopProfileScreen';
+import { SignInScreen } from '../screens/signIn/SignInScreen';
+import { ActivityScreen } from '../screens/staff/ActivityScreen';
+import { StaffScreen } from '../screens/staff/StaffScreen';
 import { CloudSyncScreen } from '../screens/sync/CloudSyncScreen';
 import { TicketScreen } from '../screens/ticket/TicketScreen';
 import { OwnerTabs } from './OwnerTabs';
@@ -46,5 +49,8 @@ export const OWNER_SCREENS = (
     <Stack.Screen name="Backup" component={BackupScreen} />
     <Stack.Screen name="Restore" component={RestoreScreen} navigationKey="owner" />
     <Stack.Screen name="CloudSync" component={CloudSyncScreen} />
+    <Stack.Screen name="Staff" component={StaffScreen} />
+    <Stack.Screen name="StaffSignIn" component={SignInScreen} navigationKey="owner" />
+    <Stack.Screen name="StaffActivity" component={ActivityScreen} />
   </>
 );

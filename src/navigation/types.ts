@@ -43,6 +43,13 @@ export type RootStackParamList = {
   Backup: undefined;
   Restore: undefined;
   CloudSync: undefined;
+  JoinShop: undefined;
+  Staff: undefined;
+  StaffSignIn: { role: 'owner' | 'staff' };
+  StaffActivity: undefined;
+  Jobs: undefined;
+  JobInvoice: { jobId: string };
+  StaffSettings: undefined;
   Settings: undefined;
   ShopProfile: undefined;
   BankDetails: undefined;

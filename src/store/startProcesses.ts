@@ -1,4 +1,5 @@
 import type { Unsubscribe } from '../services/device';
+import { startStaffSync } from '../sync/staff/staffSync';
 import { createTags, databaseApi } from './api';
 import type { AppContext } from './appContext';
 import { startEntitlementUpdates } from './billing';
@@ -26,6 +27,7 @@ const PROCESSES: Process[] = [
   startPermissionUpdates,
   startOrderPurge,
   startCloudSync,
+  startStaffSync,
 ];
 
 export function startProcesses(context: AppContext, store: AppStore): Unsubscribe {

@@ -62,6 +62,11 @@ export function WelcomeScreen({ navigation }: ScreenProps<'Welcome'>): ReactNode
       <View className="gap-2">
         <CloudShopCard />
         <Button label={t('onboarding.start')} onPress={() => navigation.navigate('ShopSetup')} />
+        <Button
+          label={t('staff.join.welcomeAction')}
+          variant="secondary"
+          onPress={() => navigation.navigate('JoinShop')}
+        />
         <RestoreButton />
       </View>
     </Screen>

@@ -16,6 +16,7 @@ import type { OrderDetail } from '../../domain/orderDetail';
 import { isOpenStatus } from '../../domain/status';
 import { PaymentSection } from '../payments/PaymentSection';
 import { PhotoSection } from '../photos/PhotoSection';
+import { AssigneeSection } from '../staff/AssigneeSection';
 import { ActivityLog } from './ActivityLog';
 import { CustomerCard } from './CustomerCard';
 import { FeedbackSection } from './FeedbackSection';
@@ -84,6 +85,7 @@ export function OrderDetailView({ detail }: { detail: OrderDetail }): ReactNode 
       <CustomerCard detail={detail} />
       <PaymentSection detail={detail} />
       <PhotoSection detail={detail} />
+      <AssigneeSection order={order} />
       {order.pricing.lines.some((line) => line.flowers.length > 0) && (
         <Section
           title={t('orderDetail.flowersSection')}

@@ -20,6 +20,7 @@ import { ExportRow } from '../export/ExportRow';
 import { AppLockRow } from '../lock/AppLockRow';
 import { PlanRow } from '../pro/PlanRow';
 import { RemindersRow } from '../reminders/RemindersRow';
+import { StaffRow } from '../staff/StaffRow';
 import { SyncRow } from '../sync/SyncRow';
 import { LanguageRow } from './LanguageRow';
 
@@ -62,6 +63,7 @@ export function SettingsScreen({ navigation }: ScreenProps<'Settings'>): ReactNo
       <Section title={t('pro.badge')}>
         <RowGroup>
           <PlanRow />
+          <StaffRow />
           <SyncRow />
           <AppLockRow />
           <ExportRow />

@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { BackupNudge } from '../backup/BackupNudge';
 import { LapseBanner } from '../pro/LapseBanner';
 import { ReminderBanner } from '../reminders/ReminderBanner';
+import { SessionExpiredBanner } from '../signIn/SessionExpiredBanner';
 import { SyncBanner } from '../sync/SyncBanner';
 
 /** Each banner renders nothing unless it needs the owner's attention. */
@@ -10,6 +11,7 @@ export function TodayBanners(): ReactNode {
   return (
     <>
       <ReminderBanner />
+      <SessionExpiredBanner />
       <LapseBanner />
       <SyncBanner />
       <BackupNudge />

@@ -18,6 +18,7 @@ import { useGetTodayQuery } from '../../store/orders';
 import { SearchButton } from '../search/SearchButton';
 import { SelectionActions } from '../selection/SelectionActions';
 import { SelectionHeader } from '../selection/SelectionHeader';
+import { ActivityButton } from '../staff/ActivityButton';
 import { TodayBanners } from './TodayBanners';
 import { TodayList } from './TodayList';
 
@@ -40,6 +41,7 @@ export function TodayScreen(): ReactNode {
       subtitle={`${formatDay(dayStart)} · ${shop.name}`}
       actions={
         <>
+          <ActivityButton />
           <SearchButton />
           <IconButton
             icon="settings-outline"
