@@ -14,6 +14,7 @@ export function trackSystemUi(services: Services): Services {
     fileSharer,
     imagePicker,
     notificationScheduler,
+    printer,
     systemUiMonitor,
   } = services;
 
@@ -46,5 +47,6 @@ export function trackSystemUi(services: Services): Services {
       ...notificationScheduler,
       requestPermission: trackCalls(notificationScheduler.requestPermission),
     },
+    printer: { printHtml: trackCalls(printer.printHtml) },
   };
 }

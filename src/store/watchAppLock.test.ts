@@ -51,6 +51,7 @@ test.each<[string, (services: Services) => unknown]>([
   ['the document picker', ({ documentStorage }) => documentStorage.pickDocument()],
   ['sharing a file', ({ fileSharer }) => fileSharer.shareFile(SHARED_FILE)],
   ['sharing text', ({ fileSharer }) => fileSharer.shareText('20 red roses')],
+  ['the print dialog', ({ printer }) => printer.printHtml('<p>#1</p>')],
   ['the purchase sheet', ({ billing }) => billing.purchase('yearly')],
   [
     'the notification prompt',

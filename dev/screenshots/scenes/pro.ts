@@ -132,4 +132,28 @@ const featuresScene: Scene = {
   },
 };
 
-export const scenes: Scene[] = [plansScene, featuresScene];
+const faultScene: Scene = {
+  shop: 'emptyShop',
+  async run({ t, page, errors, captureScreen, openScreen, waitForText }) {
+    await page.evaluate(() => {
+      window.posybook.services.billing.getPlans = () => new Promise(() => undefined);
+    });
+    await openScreen('Plans');
+    await waitForText(t('pro.tagline'));
+    await captureScreen('plans-loading');
+
+    // The shop profile reads the device's region while it renders.
+    const errorCount = errors.length;
+    await page.evaluate(() => {
+      window.posybook.services.deviceLocale.getRegionCode = () => {
+        throw new Error('Simulated render error.');
+      };
+    });
+    await openScreen('ShopProfile');
+    await waitForText(t('about.crash.title'));
+    await captureScreen('recovery');
+    errors.splice(errorCount);
+  },
+};
+
+export const scenes: Scene[] = [plansScene, featuresScene, faultScene];

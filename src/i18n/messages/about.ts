@@ -19,7 +19,7 @@ export const about = defineMessages({
       staff: {
         title: 'Staff',
         condition: 'Only after you sign in for staff',
-        text: 'Posybook’s server stores your email, name and language, the shop’s name, and your staff and their permissions.\n\nFor assigned orders only, it stores the number, status, pickup or delivery, due time, customer’s name, recipient’s name and phone, address, card message, note, products, quantities, flowers, photos, the amount to collect, and who did what. For a pickup, or with no recipient, the customer’s phone goes too.\n\nPrices, payments and bank details are sent only for staff who may send invoices.',
+        text: 'Posybook’s server stores your email and language, the shop’s name, phone and currency, the date your Pro plan ends, and each staff member’s email, name and permissions.\n\nFor assigned orders only, it stores the number, status, pickup or delivery, due time, customer’s name, recipient’s name and phone, address, card message, note, products, quantities, flowers, photos, the amount to collect, and who did what. For a pickup, or with no recipient, the customer’s phone goes too.\n\nPrices, payments and bank details are sent only for staff who may send invoices.',
       },
       sync: {
         title: 'iCloud sync',
@@ -29,7 +29,7 @@ export const about = defineMessages({
       analytics: {
         title: 'Anonymous analytics',
         condition: 'Off until you turn it on',
-        text: 'Posybook’s server receives how often each screen and action was used, the app’s version, and whether the phone runs iOS or Android. After a crash it also receives the type of error and where in the code it happened, never the error’s text.\n\nNo name, phone number, amount, account or device ID is sent. Like any server, it sees your internet address during the request. Turning this off deletes whatever hasn’t been sent.',
+        text: 'Posybook’s server receives how often each screen and action was used, the app’s version, and whether the phone runs iOS or Android. After a crash it also receives the type of error and where in the code it happened, never the error’s text.\n\nNo name, phone number, amount, account or device ID is sent. The server sees your internet address and uses it only to limit requests. Turning this off deletes whatever hasn’t been sent.',
       },
       recognition: {
         title: 'Screenshot and flower scanning',
@@ -76,7 +76,7 @@ export const about = defineMessages({
       staff: {
         title: 'Nhân viên',
         condition: 'Chỉ sau khi bạn đăng nhập',
-        text: 'Máy chủ Posybook lưu email, tên và ngôn ngữ của bạn, tên tiệm, danh sách nhân viên và quyền của họ.\n\nRiêng với đơn đã giao cho nhân viên, máy chủ lưu mã đơn, trạng thái, cách nhận, giờ giao, tên khách, tên và số điện thoại người nhận, địa chỉ, lời thiệp, ghi chú, sản phẩm, số lượng, loại hoa, ảnh, số tiền cần thu và ai đã làm gì. Với đơn lấy tại tiệm hoặc không có người nhận, số điện thoại của khách cũng được gửi.\n\nGiá, các khoản đã thu và tài khoản ngân hàng chỉ được gửi cho nhân viên có quyền gửi phiếu thanh toán.',
+        text: 'Máy chủ Posybook lưu email và ngôn ngữ của bạn, tên, số điện thoại và tiền tệ của tiệm, ngày hết hạn Pro, cùng email, tên và quyền của từng nhân viên.\n\nRiêng với đơn đã giao cho nhân viên, máy chủ lưu mã đơn, trạng thái, cách nhận, giờ giao, tên khách, tên và số điện thoại người nhận, địa chỉ, lời thiệp, ghi chú, sản phẩm, số lượng, loại hoa, ảnh, số tiền cần thu và ai đã làm gì. Với đơn lấy tại tiệm hoặc không có người nhận, số điện thoại của khách cũng được gửi.\n\nGiá, các khoản đã thu và tài khoản ngân hàng chỉ được gửi cho nhân viên có quyền gửi phiếu thanh toán.',
       },
       sync: {
         title: 'Đồng bộ iCloud',
@@ -86,7 +86,7 @@ export const about = defineMessages({
       analytics: {
         title: 'Thống kê ẩn danh',
         condition: 'Luôn tắt cho đến khi bạn bật',
-        text: 'Máy chủ Posybook nhận số lần dùng từng màn hình và thao tác, phiên bản ứng dụng, và máy chạy iOS hay Android. Khi có lỗi, máy chủ nhận thêm loại lỗi và vị trí lỗi trong mã, không nhận nội dung thông báo lỗi.\n\nKhông có tên, số điện thoại, số tiền, tài khoản hay mã thiết bị nào được gửi. Như mọi máy chủ, nó thấy địa chỉ IP của bạn trong lúc nhận. Khi bạn tắt, mọi thứ chưa gửi sẽ bị xóa.',
+        text: 'Máy chủ Posybook nhận số lần dùng từng màn hình và thao tác, phiên bản ứng dụng, và máy chạy iOS hay Android. Khi có lỗi, máy chủ nhận thêm loại lỗi và vị trí lỗi trong mã, không nhận nội dung thông báo lỗi.\n\nKhông có tên, số điện thoại, số tiền, tài khoản hay mã thiết bị nào được gửi. Máy chủ thấy địa chỉ IP của bạn và chỉ dùng để giới hạn số lần gửi. Khi bạn tắt, mọi thứ chưa gửi sẽ bị xóa.',
       },
       recognition: {
         title: 'Quét tin nhắn và nhận diện hoa',

@@ -116,7 +116,7 @@ export const pro = defineMessages({
         description: 'Gom đơn, tiền thu và khách của một kỳ bất kỳ vào một tệp.',
       },
     },
-    tagline: 'Cho tiệm thêm đông khách',
+    tagline: 'Cho tiệm đang lớn dần',
     freeNote: 'Ghi đơn, phiếu thanh toán, nhắc việc, thống kê và sao lưu luôn miễn phí.',
     everyPlan: 'Gói nào cũng có đủ các tính năng này',
     manageFailed: 'Chưa mở được gói đăng ký. Hãy kiểm tra mạng rồi thử lại.',
@@ -158,7 +158,7 @@ export const pro = defineMessages({
     },
     lapse: {
       title: 'Gói Pro đã hết hạn',
-      message: 'Các tính năng Pro đang tạm dừng. Đơn hàng vẫn còn nguyên.',
+      message: 'Tính năng Pro tạm dừng. Đơn vẫn còn nguyên.',
       action: 'Gia hạn',
     },
   },

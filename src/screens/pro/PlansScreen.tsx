@@ -1,6 +1,6 @@
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Text, View } from 'react-native';
+import { ActivityIndicator, Text, View } from 'react-native';
 
 import { Banner } from '../../components/Banner';
 import { Button } from '../../components/Button';
@@ -12,6 +12,7 @@ import { Screen } from '../../components/Screen';
 import { StackHeader } from '../../components/StackHeader';
 import type { PlanId } from '../../domain/entitlement';
 import { useGetPlansQuery } from '../../store/billing';
+import { colors } from '../../theme/colors';
 import { OutcomeBanner } from './OutcomeBanner';
 import { PlanPicker } from './PlanPicker';
 import { ProSummaryCard } from './ProSummaryCard';
@@ -52,6 +53,7 @@ export function PlansScreen(): ReactNode {
           icon="refresh-outline"
           tone="neutral"
           title={t('pro.restore')}
+          trailing={actions.isRestoring ? <BusyIndicator /> : undefined}
           onPress={actions.restorePurchases}
         />
       </RowGroup>
@@ -148,7 +150,13 @@ function LifetimeRow({ actions }: { actions: PurchaseActions }): ReactNode {
       tone="paid"
       title={t('pro.switchToLifetime')}
       subtitle={plan.displayPrice}
+      trailing={actions.isPurchasing ? <BusyIndicator /> : undefined}
       onPress={confirmPurchase}
     />
   );
+}
+
+function BusyIndicator(): ReactNode {
+  const { t } = useTranslation();
+  return <ActivityIndicator color={colors.accent} aria-label={t('common.loading')} />;
 }

@@ -32,6 +32,7 @@ export function usePurchaseActions(): PurchaseActions {
     usePurchasePlanMutation();
   const [restore, { isLoading: isRestoring }] = useRestorePurchasesMutation();
   const [manage] = useManageSubscriptionMutation();
+  const isBusy = isPurchasing || isRestoring;
 
   return {
     outcome,
@@ -39,11 +40,13 @@ export function usePurchaseActions(): PurchaseActions {
     isPurchasing,
     isRestoring,
     async purchasePlan(planId) {
+      if (isBusy) return;
       setOutcome(null);
       const { data } = await purchase(planId);
       setOutcome(data ?? 'failed');
     },
     async restorePurchases() {
+      if (isBusy) return;
       setOutcome(null);
       const { data } = await restore();
       if (data !== 'cancelled') setOutcome(data ?? 'restoreFailed');
