@@ -47,11 +47,13 @@ export function PhotoViewer(props: PhotoViewerProps): ReactNode {
     >
       <StatusBar style="light" />
       <GestureHandlerRootView>
-<LockCover><ToastProvider>
-          <DialogProvider>
-            <ViewerContent {...props} />
-          </DialogProvider>
-        </ToastProvider></LockCover>
+        <LockCover>
+          <ToastProvider>
+            <DialogProvider>
+              <ViewerContent {...props} />
+            </DialogProvider>
+          </ToastProvider>
+        </LockCover>
       </GestureHandlerRootView>
     </Modal>
   );
@@ -68,7 +70,8 @@ function ViewerContent({ initialPhotoId, ...props }: PhotoViewerProps): ReactNod
   );
   const photo = photos.at(index);
   const title = photo ? t(`photos.title.${photo.kind}`) : '';
-  const showPhotoAt = (position: number): void => setPhotoId(photos[position % photos.length]?.id ?? photoId);
+  const showPhotoAt = (position: number): void =>
+    setPhotoId(photos[position % photos.length]?.id ?? photoId);
 
   return (
     <View

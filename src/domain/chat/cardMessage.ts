@@ -12,18 +12,18 @@ import {
 import { DELIVERY_TERMS } from './vocabulary';
 
 const LABEL = compileTerms(
-  `thiệp, thiep, banner, bảng, biển, băng rôn, ruy băng, dải băng, băng tang, decal, tag, lời chúc,
-  lời nhắn, nội dung, nd, ghi, viết, in chữ, đề chữ, card, ribbon, message, msg, write, note saying`,
+  `thiệp, banner, bảng, biển, băng rôn, ruy băng, dải băng, băng tang, decal, tag, lời chúc,
+  lời nhắn, nội dung, nd, ghi, viết, in chữ, đề(?= chữ|:), card, ribbon, message, msg, write, note saying`,
   'g',
 );
 const OTHER_SUBJECT = compileTerms(
-  `ghi chú, ghi nhầm, ck, chuyển khoản, bảng giá, biển số, hóa đơn, địa chỉ, sđt, credit, number,
+  `ghi chú, ghi (?:nhầm|lại|nhận|đơn), ck, chuyển khoản, bảng giá, biển số, hóa đơn, địa chỉ, sđt, credit, number,
   danh thiếp, contact card, transfer`,
 );
 /** What lies between a label and its message: a few words, then a colon or an opening quote. */
 const INTRODUCTION = /^[^:"“\n|\d]{0,32}?(?::[ \n]?["“']?|[ \n]["“])/;
 const BARE_INTRODUCTION =
-  /^(?: (?:ghi|viet|de|thiep|bang|banner|chu|la|giup|gium|dum|ho|minh|em|chi|anh|says?|should say|noi dung))*[ \n]/;
+  /^(?: (?:ghi|viet|de|thiep|bang|banner|chu|la|(?:giup|gium|dum|ho|cho)(?: (?:minh|em|e|chi|c|anh|a))?|says?|should say|noi dung))*[ \n]/;
 const GREETING = compilePrefix(`chúc, mừng, happy, hpbd, kính, thành kính, vô cùng, cảm ơn, yêu,
   congrat[a-z]*, with, thank you, i love, xin lỗi, anh yêu, con yêu`);
 const TRAILING_PARTICLES = /(?:,? (?:nha|nhé|nhe|nhá) (?:shop|em|e|chị|bạn)| ạ)$/;
@@ -31,6 +31,7 @@ const NEXT_FIELD = /[,;.|] (?:sdt|dia chi|dc|giao (?:luc|toi|den|truoc)|tong|gia
 const ORDER_WORDS = compileTerms(
   String.raw`${DELIVERY_TERMS}, dạ, vâng, ok[a-z]*, shop, sđt, tổng, ck, \d+ ?(?:k|h|tr), \d{3}`,
 );
+const NO_CARD = /^(?:không|khong|ko|khỏi|no|none)(?: cần| can| có| need)?\.?$/i;
 const MAX_WRAPPED_LINES = 4;
 /** A shorter line did not fill its bubble, so the next line is another message. */
 const MIN_WRAPPED_LENGTH = 28;
@@ -48,7 +49,7 @@ export function findCardMessages(chat: ChatText): Mention<string>[] {
       ...span,
       value: chat.text.slice(span.start, span.end).replace(/\s+/g, ' ').trim(),
     }))
-    .filter(({ value }) => /\p{L}{2}/u.test(value));
+    .filter(({ value }) => /\p{L}{2}/u.test(value) && !NO_CARD.test(value));
 }
 
 function findMessageStart({ text, key }: ChatText, label: Span): number | null {
@@ -61,11 +62,15 @@ function findMessageStart({ text, key }: ChatText, label: Span): number | null {
   const bareIntroduction = BARE_INTRODUCTION.exec(following)?.[0];
   if (bareIntroduction === undefined) return null;
   const start = label.end + bareIntroduction.length;
-  const isInstruction = /thiep.* ghi|ghi.* (?:thiep|bang|chu)|(?:bang|banner) ghi| says? /.test(
-    key.slice(label.start, start),
-  );
+  const isInstruction =
+    /thiep.* (?:ghi|viet)|ghi.* (?:thiep|bang|chu)|(?:bang|banner) ghi| says? /.test(
+      key.slice(label.start, start),
+    );
   const isCapitalized = /^\p{Lu}/u.test(text.charAt(start)) && !bareIntroduction.endsWith('\n');
-  return GREETING.test(getLineAfter(key, start)) || (isInstruction && isCapitalized) ? start : null;
+  return GREETING.test(getLineAfter(key, start)) ||
+    (isInstruction && (isCapitalized || bareIntroduction.endsWith(' la ')))
+    ? start
+    : null;
 }
 
 function findMessageEnd({ text, key }: ChatText, start: number): number {
@@ -87,6 +92,6 @@ function isWrapped({ text, key }: ChatText, lineEnd: number): boolean {
   const line = getLineBefore(text, lineEnd);
   const nextKey = getLineAfter(key, lineEnd + 1);
   if (nextKey === '' || nextKey.includes(':') || ORDER_WORDS.test(nextKey)) return false;
-  if (/[,-]$/.test(line)) return true;
+  if (/[,-]$/.test(line) || /^(?:thanh )?kinh (?:vieng|chuc|mung|tang)/.test(nextKey)) return true;
   return line.length >= MIN_WRAPPED_LENGTH && /^[\p{Ll}-]/u.test(text.charAt(lineEnd + 1));
 }

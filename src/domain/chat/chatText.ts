@@ -26,7 +26,7 @@ const CONTEXT_LENGTH = 90;
 const DIGIT_LOOKALIKES: Record<string, string> = { o: '0', i: '1', l: '1', s: '5', b: '8' };
 const MISREAD_DIGITS = new RegExp(
   [
-    /(?<=\d)[OoIl]{1,6}(?=[kKđ]?(?!\p{L}))/u,
+    /(?<=\d)[OoIl]{1,6}(?=[kKđdhg]?(?!\p{L})|h[\dOo])/u,
     /(?<!\p{L})[OoIl]{1,3}(?=\d)/u,
     /(?<=\p{Ll})O(?=\d\d)/u,
     /(?<=\d[.,])[Oo]{3}/u,
@@ -119,6 +119,15 @@ export function getClauseBefore(source: string, offset: number): string {
       .split(/[,;.!?] /)
       .at(-1) ?? ''
   );
+}
+
+/** Returns whether the word at `offset` and the one before it are both capitalised. */
+export function isInsideProperName(text: string, offset: number): boolean {
+  return isCapitalizedAt(text, offset) && /\p{Lu}\p{Ll}+ $/u.test(getLineBefore(text, offset));
+}
+
+export function isCapitalizedAt(text: string, offset: number): boolean {
+  return /\p{Lu}/u.test(text.charAt(offset));
 }
 
 /** Hides `spans` from the rules that run later. Line breaks stay. */

@@ -21,11 +21,24 @@ export interface ClockTime {
   dayPart: DayPart | null;
 }
 
-const HOUR_WORDS = ['mot', 'hai', 'ba', 'bon', 'nam', 'sau', 'bay', 'tam', 'chin', 'muoi', 'muoi mot', 'muoi hai'];
+const HOUR_WORDS = [
+  'mot',
+  'hai',
+  'ba',
+  'bon',
+  'nam',
+  'sau',
+  'bay',
+  'tam',
+  'chin',
+  'muoi',
+  'muoi mot',
+  'muoi hai',
+];
 const HOUR_UNIT = String.raw`(?:gio|h|g)`;
 const RANGE_END = String.raw`(?: ?(?:-|~|den|toi|to|and) ?\d\d?(?: ?${HOUR_UNIT}(?:\d\d)?|:\d\d)?)`;
 const CLOCK_TIME = new RegExp(
-  String.raw`(?<![a-z\d/]|\d[.,:])(?<hour>\d\d?|(?:${HOUR_WORDS.join('|')})(?= gio| ruoi))` +
+  String.raw`(?<![a-z\d/]|\d[.,:]|\b(?:thu|thang|mung) )(?<hour>\d\d?|(?:${HOUR_WORDS.join('|')})(?= gio| ruoi))` +
     String.raw`(?:(?<unit> ?${HOUR_UNIT})(?:(?<minute>\d\d?| [0-5][05](?![\d/]| ?(?:thang|[a-z]{4})))(?: ?(?:phut|ph|p|'))?)?|[:.](?<colonMinute>\d\d))?` +
     String.raw`(?<half> ?ruoi|r\b)?(?: kem(?: (?<minutesTo>\d\d?))?)?(?<range>${RANGE_END})?` +
     String.raw`(?: ?(?<meridiem>[ap])\.?m\b\.?| (?<oclock>o'?clock))?(?![a-z\d/])`,
@@ -45,10 +58,13 @@ const DAY_PARTS_BY_KEY: Record<string, DayPart> = {
   chiu: 'afternoon',
   afternoon: 'afternoon',
 };
-const SCHEDULE_CUE = compileTerms(`${DELIVERY_TERMS}, lúc, trước, khoảng, tầm, giờ, mai, nay, ngày, thứ,
+const SCHEDULE_CUE =
+  compileTerms(`${DELIVERY_TERMS}, lúc, trước, khoảng, tầm, giờ, mai, nay, ngày, thứ,
   chủ nhật, sáng, chiều, tối, at, by, before, around, today, tomorrow, [a-z]{3,6}day, \\d/\\d+, ${MONTH_TERMS}`);
 const DURATION_PREFIX = compileSuffix('trong, trong vòng, mất, within, in, hoa tươi, giữ được');
-const DURATION_SUFFIX = new RegExp(`^ ${joinTerms('nữa, đồng hồ, ago, hoa, trái cây, lan, quà')}\\b`);
+const DURATION_SUFFIX = new RegExp(
+  `^ ${joinTerms('nữa, đồng hồ, ago, hoa, trái cây, lan, quà')}\\b`,
+);
 
 /** Finds clock times such as "9h30", "2 rưỡi", "7h kém 15" and "3 pm". A range yields its start. */
 export function findClockTimes(chat: ChatText): Mention<ClockTime>[] {
@@ -75,12 +91,21 @@ export function findDayParts({ text, key }: ChatText): Mention<DayPart>[] {
     const writtenWord = text.slice(start, end);
     if (word === 'toi' && !isSpelledAs(writtenWord, 'tối')) return null;
     if (word === 'dem' && !isSpelledAs(writtenWord, 'đêm')) return null;
-    if (word === 'sang' && /(?:doi|chuyen|giao|gui|mang) $/.test(getLineBefore(key, start)) && writtenWord === 'sang') return null;
+    if (
+      word === 'sang' &&
+      /(?:doi|chuyen|giao|gui|mang) $/.test(getLineBefore(key, start)) &&
+      writtenWord === 'sang'
+    )
+      return null;
     return DAY_PARTS_BY_KEY[word] ?? 'evening';
   });
 }
 
-function isClockTime({ text, key }: ChatText, span: Span, groups: Record<string, string | undefined>): boolean {
+function isClockTime(
+  { text, key }: ChatText,
+  span: Span,
+  groups: Record<string, string | undefined>,
+): boolean {
   const before = getLineBefore(key, span.start);
   const after = getLineAfter(key, span.end);
   if (groups.meridiem && groups.colonMinute === undefined) return true;
@@ -92,11 +117,18 @@ function isClockTime({ text, key }: ChatText, span: Span, groups: Record<string,
   }
   if (groups.unit ?? groups.half ?? groups.oclock) return true;
   if (groups.colonMinute === undefined) {
-    return /[hg:]/.test(groups.range ?? '') || (/\b(?:luc|at) $/.test(before) && /^(?:$|[,.]| (?:sang|chieu|toi|in the|tomorrow|on)\b)/.test(after));
+    return (
+      /[hg:]/.test(groups.range ?? '') ||
+      (/\b(?:luc|at) $/.test(before) &&
+        /^(?:$|[,.]| (?:sang|chieu|toi|in the|tomorrow|on)\b)/.test(after))
+    );
   }
-  if (key.slice(span.start, span.end).includes('.') && !groups.meridiem) return /\b(?:luc|at) $/.test(before);
+  if (key.slice(span.start, span.end).includes('.') && !groups.meridiem)
+    return /\b(?:luc|at) $/.test(before);
   // A time at the end of a line is otherwise the message's own time stamp.
-  return after !== '' || SCHEDULE_CUE.test(before.slice(-16)) && !/\b(?:a|nhe|nha) $/.test(before);
+  return (
+    after !== '' || (SCHEDULE_CUE.test(before.slice(-16)) && !/\b(?:a|nhe|nha) $/.test(before))
+  );
 }
 
 /** In "11-1pm" the suffix belongs to the end of the range only. */

@@ -32,7 +32,13 @@ const WEEKDAY_PATTERNS = [
   'chủ nhật, chúa nhật, cn, sunday, (?<=(?:this|next|on) )sun',
 ].map((terms) => compileTerms(`${joinTerms(terms)}(?!\\d)`, 'g'));
 const RELATIVE_DAYS: [RegExp, number][] = [
-  [compileTerms('(?:hôm|bữa|sáng|trưa|chiều|chìu|tối|đêm) nay, h ?nay, trong ngày, today, tonight, this (?:morning|afternoon|evening), (?<=^|\\n|[|] )nay', 'g'), 0],
+  [
+    compileTerms(
+      '(?:hôm|bữa|sáng|trưa|chiều|chìu|tối|đêm) nay, h ?nay, trong ngày, today, tonight, this (?:morning|afternoon|evening), (?<=^|\\n|[|] )nay',
+      'g',
+    ),
+    0,
+  ],
   [compileTerms('mai, (?<!after )tomorrow, tmrw?', 'g'), 1],
   [compileTerms('mốt, ngày kia, (?:sáng|trưa|chiều|tối) kia, day after tomorrow', 'g'), 2],
 ];
@@ -44,24 +50,30 @@ const OCCASIONS: [RegExp, number, number][] = [
 const MONTH = joinTerms(MONTH_TERMS);
 const DATE_PATTERNS = [
   /(?<![\d/a-z.-])(?<day>\d\d?) ?\/ ?(?<month>\d\d?)(?:\/(?<year>\d{4}|\d\d))?(?![\d/a-z])/g,
-  /(?<=(?:ngay|giao|ship|date|\|):? )(?<day>\d\d?)[.-](?<month>\d\d?)(?![\d.-]| ?(?:bong|bo|canh)\b)/g,
+  /(?<=(?:ngay|giao|ship|lay|sang|trua|chieu|toi|date|\|):? )(?<day>\d\d?)[.-](?<month>\d\d?)(?![\d.-]| ?(?:bong|bo|canh)\b)/g,
   /(?<![\d.-])(?<day>\d\d?)[.-](?<month>\d\d?)[.-](?<year>20\d\d)(?!\d)/g,
   /(?<!\d)(?<year>20\d\d)-(?<month>\d\d)-(?<day>\d\d)(?!\d)/g,
   /(?<!\d)(?<day>\d\d?) (?:thang|thg) (?<month>\d\d?)(?!\d)/g,
   new RegExp(String.raw`(?<!\d)(?<day>\d\d?)(?:st|nd|rd|th)?(?: of)? (?<month>${MONTH})\b`, 'g'),
   new RegExp(String.raw`\b(?<month>${MONTH})\.? (?<day>\d\d?)(?:st|nd|rd|th)?\b`, 'g'),
 ];
-const DAY_OF_MONTH = /\b(?:ngay (\d\d?)(?![\d/.-]| ?\/| (?:thang|thg) \d)|the (\d\d?)(?:st|nd|rd|th)\b(?! floor)|(\d\d?) (?:tay|thang (?:nay|sau|toi))\b)/g;
+const DAY_OF_MONTH =
+  /\b(?:ngay (\d\d?)(?![\d/.-]| ?\/| (?:thang|thg) \d)|the (\d\d?)(?:st|nd|rd|th)\b(?! floor)|(\d\d?) (?:tay|thang (?:nay|sau|toi))\b)/g;
 const NEXT_WEEK = /^.{0,12}\b(?:tuan (?:sau|toi)|next week)\b/;
 const PAST = /^ (?:tuan (?:truoc|roi)|vua roi|truoc|nam ngoai)\b(?! \|)/;
+/** "Mẫu thứ 2" is the second sample. */
+const ORDINAL_PREFIX = /\b(?:last|mau|hinh|cai|lan|tang) $/;
 const NAME_PREFIX = new RegExp(`\\b${joinTerms(`${HONORIFIC_TERMS}, tên, là, bạn, cho`)}\\.? $`);
 const FLOWER_PREFIX = /\b(?:hoa|canh|cay|chau|tuyet|khuyen|bong) $/;
 
 /** Finds the solar dates, weekdays and words such as "mai", in reading order. */
 export function findDays(chat: ChatText): Mention<DayReference>[] {
-  return [...findDates(chat), ...findWeekdays(chat), ...findRelativeDays(chat), ...findOccasions(chat)].sort(
-    (first, second) => first.start - second.start,
-  );
+  return [
+    ...findDates(chat),
+    ...findWeekdays(chat),
+    ...findRelativeDays(chat),
+    ...findOccasions(chat),
+  ].sort((first, second) => first.start - second.start);
 }
 
 /** Returns the next such date. Null when it does not exist, or has only just passed. */
@@ -80,11 +92,16 @@ function findDates({ key }: ChatText): Mention<DayReference>[] {
       const month = MONTH_KEYS.indexOf(groups.month?.slice(0, 3) ?? '') + 1 || Number(groups.month);
       const day = Number(groups.day);
       const year = groups.year === undefined ? undefined : Number(groups.year);
-      const isOccasion = /\b(?:hoa|lang|bo|gio|mau|dip|le|qua tang|mung) $/.test(getLineBefore(key, start));
+      const isOccasion = /\b(?:hoa|lang|bo|gio|mau|dip|le|qua tang|mung) $/.test(
+        getLineBefore(key, start),
+      );
       return {
         precision: isOccasion ? 'occasion' : 'date',
         // A month above 12 can only be the American order.
-        resolveDay: (sentDay) => (month > 12 ? resolveDate(sentDay, month, day, year) : resolveDate(sentDay, day, month, year)),
+        resolveDay: (sentDay) =>
+          month > 12
+            ? resolveDate(sentDay, month, day, year)
+            : resolveDate(sentDay, day, month, year),
       };
     }),
   );
@@ -93,7 +110,8 @@ function findDates({ key }: ChatText): Mention<DayReference>[] {
     resolveDay(sentDay) {
       const day = Number(match[1] ?? match[2] ?? match[3]);
       const sentDate = new Date(sentDay);
-      const isNextMonth = day < sentDate.getDate() || /thang (?:sau|toi)/.test(getLineAfter(key, start, 20));
+      const isNextMonth =
+        day < sentDate.getDate() || /thang (?:sau|toi)/.test(getLineAfter(key, start, 20));
       return resolveDate(sentDay, day, ((sentDate.getMonth() + (isNextMonth ? 1 : 0)) % 12) + 1);
     },
   }));
@@ -105,7 +123,7 @@ function findWeekdays({ key }: ChatText): Mention<DayReference>[] {
     findMentions<DayReference>(key, pattern, (_match, { start, end }) => {
       const before = getLineBefore(key, start);
       const after = getLineAfter(key, end);
-      if (PAST.test(after) || /\b(?:last|mau|hinh|anh|cai|lan|tang|nha) $/.test(before) && !/\b(?:anh|nha) $/.test(before)) return null;
+      if (PAST.test(after) || ORDINAL_PREFIX.test(before)) return null;
       const isNextWeek = NEXT_WEEK.test(after) || /\b(?:next|tuan (?:sau|toi),?) $/.test(before);
       return {
         precision: 'relative',
@@ -124,10 +142,14 @@ function findRelativeDays(chat: ChatText): Mention<DayReference>[] {
     resolveDay: (sentDay) => getDayStart(sentDay, offset),
   });
   const words = RELATIVE_DAYS.flatMap(([pattern, offset]) =>
-    findMentions(chat.key, pattern, ([word], span) => (isDayWord(chat, word, span) ? createReference(offset) : null)),
+    findMentions(chat.key, pattern, ([word], span) =>
+      isDayWord(chat, word, span) ? createReference(offset) : null,
+    ),
   );
-  const counts = findMentions(chat.key, /\b(?:(\d) (?:ngay|hom|bua) nua|in (\d) days)\b/g, (match) =>
-    createReference(Number(match[1] ?? match[2])),
+  const counts = findMentions(
+    chat.key,
+    /\b(?:(\d) (?:ngay|hom|bua) nua|in (\d) days)\b/g,
+    (match) => createReference(Number(match[1] ?? match[2])),
   );
   return [...words, ...counts];
 }
@@ -138,12 +160,20 @@ function isDayWord({ text, key }: ChatText, word: string, { start, end }: Span):
   const before = getLineBefore(key, start);
   if (word === 'nay') return writtenWord.toLowerCase() === 'nay';
   if (word === 'mot') {
-    return writtenWord.toLowerCase() === 'mốt' || (isSpelledAs(writtenWord, 'mốt') && /\b(?:ngay|sang|trua|chieu|toi) $/.test(before));
+    return (
+      writtenWord.toLowerCase() === 'mốt' ||
+      (isSpelledAs(writtenWord, 'mốt') && /\b(?:ngay|sang|trua|chieu|toi) $/.test(before))
+    );
   }
   if (word !== 'mai') return true;
-  if (!isSpelledAs(writtenWord, 'mai') || /^ (?:vang|mot)\b/.test(getLineAfter(key, end))) return false;
-  if (writtenWord !== 'Mai') return !FLOWER_PREFIX.test(before) || /\b(?:giao|lay|ship) hoa $/.test(before);
-  return !NAME_PREFIX.test(before) && /(?:^|[.,:!?] |(?:ngay|sang|trua|chieu|toi) )$/.test(before) && !/^ \p{Lu}/u.test(text.slice(end, end + 2));
+  if (/m[ãạáà]i/i.test(writtenWord) || /^ vang\b/.test(getLineAfter(key, end))) return false;
+  if (writtenWord !== 'Mai')
+    return !FLOWER_PREFIX.test(before) || /\b(?:giao|lay|ship) hoa $/.test(before);
+  return (
+    !NAME_PREFIX.test(before) &&
+    /(?:^|[.,:!?] |(?:ngay|sang|trua|chieu|toi) )$/.test(before) &&
+    !/^ \p{Lu}/u.test(text.slice(end, end + 2))
+  );
 }
 
 function findOccasions({ key }: ChatText): Mention<DayReference>[] {

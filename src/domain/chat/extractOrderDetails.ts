@@ -4,7 +4,13 @@ import { findCardMessages } from './cardMessage';
 import { maskSpans } from './chatText';
 import { findClockTimes } from './clockTimes';
 import { chooseDueTime } from './dueTime';
-import { findCustomerNames, findOtherNames, listDistinctNames, parseTitleName } from './names';
+import {
+  findCustomerNames,
+  findOtherNames,
+  isAutomaticSender,
+  listDistinctNames,
+  parseTitleNames,
+} from './names';
 import type { OrderDetails } from './orderDetails';
 import { findPhones, listCurrentPhones } from './phones';
 import { findPrices } from './prices';
@@ -17,11 +23,18 @@ import { findShopDetails, isCancellation } from './shopLines';
  * certain rules that follow cannot read a phone as a house number or an alley number as a date.
  */
 export function extractOrderDetails(lines: string[], now: Date, currency = 'VND'): OrderDetails {
-  const { title, titleEnd, chat, timestamps } = parseLayout(lines);
+  const { title, chat, timestamps } = parseLayout(lines);
+  if (isAutomaticSender(title)) return { phones: [], names: [] };
+
   const phoneMentions = findPhones(chat, currency);
   const cardMessages = findCardMessages(chat);
-  const titleSpan = { start: 0, end: titleEnd };
-  const messages = maskSpans(chat, [titleSpan, ...phoneMentions, ...cardMessages, ...findShopDetails(chat)]);
+  const titleSpan = { start: 0, end: title.length };
+  const messages = maskSpans(chat, [
+    titleSpan,
+    ...phoneMentions,
+    ...cardMessages,
+    ...findShopDetails(chat),
+  ]);
 
   const prices = findPrices(messages, currency);
   const withoutPrices = maskSpans(messages, prices);
@@ -30,17 +43,21 @@ export function extractOrderDetails(lines: string[], now: Date, currency = 'VND'
   const address = findAddress(withoutTimes);
   const remainder = maskSpans(withoutTimes, address ? [address] : []);
 
-  const titleName = title === null ? null : parseTitleName(title);
-  const customerNames = [titleName ?? [], findCustomerNames(remainder).map(({ value }) => value)].flat();
+  const customerNames = [
+    ...parseTitleNames(title),
+    ...findCustomerNames(remainder).map(({ value }) => value),
+  ];
   const otherNames = findOtherNames(remainder, phoneMentions);
   const phones = listCurrentPhones(chat, phoneMentions);
   const currentPhones = new Set(phones);
-  const messagePhones = phoneMentions.filter(({ start, value }) => start >= titleEnd && currentPhones.has(value));
+  const messagePhones = phoneMentions.filter(
+    ({ start, value }) => start >= title.length && currentPhones.has(value),
+  );
 
   const details: OrderDetails = {
     phones,
     names: listDistinctNames([...customerNames, ...otherNames.map(({ value }) => value)]),
-    recipientPhone: findRecipientPhone(chat, messagePhones, otherNames, customerNames[0]),
+    recipientPhone: findRecipientPhone(chat, messagePhones, otherNames, customerNames),
     address: address?.value,
     cardMessage: cardMessages.at(-1)?.value,
     ...(!isCancellation(messages) && {

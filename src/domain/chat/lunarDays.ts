@@ -33,7 +33,11 @@ export function findLunarDays({ text, key }: ChatText): Mention<DayReference>[] 
   });
 }
 
-function parseMonth(month: string | undefined, marker: string | undefined, day: number): number | null {
+function parseMonth(
+  month: string | undefined,
+  marker: string | undefined,
+  day: number,
+): number | null {
   if (month !== undefined) return MONTH_WORDS.indexOf(month) + 1 || Number(month);
   if (marker === 'tet') return day <= LAST_DAY_AFTER_TET ? 1 : 12;
   return marker === 'chap' ? 12 : null;

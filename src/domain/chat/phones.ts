@@ -35,11 +35,11 @@ const PHONE_TERMS = `
   số (?:của )?(?:mình|em|e|anh|a|chị|c|tôi|tui|cô|chú|bác|mới|này|mẹ|vợ|bạn), người (?:nhận|đặt|gửi)`;
 const OTHER_NUMBER_TERMS = `
   stk, tk, tài khoản, số thẻ, ngân hàng, bank, account, acct?, a/c, ${BANK_TERMS}, ck (?:vào|qua),
-  chuyển (?:khoản|tiền)(?= vào| qua|:), hoàn (?:cọc|tiền), mst, mã số, thuế, tax, vận đơn, mvđ, tracking,
-  mã(?= ?[:#\\d]| đơn| gd| giao| hàng| kh| đặt| xác| giảm| vạch| sp| cửa| cổng), code, otp, ref, id,
+  chuyển (?:khoản|tiền)(?= vào| qua|:), hoàn (?:cọc|tiền), mst, mã số, thuế(?=:), tax, vận đơn, mvđ, tracking,
+  (?<!số |gọi |sđt |cho |của )mã(?= ?[:#\\d]| đơn| gd| giao| hàng| kh| đặt| xác| giảm| vạch| sp| cửa| cổng), code, otp, ref, id,
   cccd, cmnd, căn cước, hộ chiếu, passport, pass, password, mật khẩu, mk wifi, wifi, hđ, hóa đơn,
   hợp đồng, invoice, order (?:no|number), đơn (?:hàng )?số, số đơn, seri, serial, fax,
-  hotline (?:shop|tiệm), tổng đài, tài xế, (?:số|sđt) (?:của )?(?:shop|tiệm|shipper|ship|tài xế)`;
+  (?:stk|tk|momo) (?:cũng )?là (?:sđt|số điện thoại), hotline (?:shop|tiệm), tổng đài, tài xế, (?:số|sđt) (?:của )?(?:shop|tiệm|shipper|ship|tài xế)`;
 const PHONE_LABEL = compileTerms(PHONE_TERMS, 'g');
 const OTHER_LABEL = compileTerms(OTHER_NUMBER_TERMS, 'g');
 const OTHER_SUFFIX = compilePrefix(
@@ -48,6 +48,8 @@ const OTHER_SUFFIX = compilePrefix(
 const SHORT_PHONE_LABEL = compileSuffix(`${PHONE_TERMS}, số, là, nha, nhé`);
 /** A line that is only an answer, whose label is in the line above. */
 const FILLER = /^(?:(?:da|vang|day|ne|la|so|it's|it is)\b|[^a-z])*$/;
+/** A label that has its own number, or that reports a finished payment, describes no other number. */
+const CLOSED_LABEL = /\d{5}|\d{3}[ .]\d{3}|\b(?:roi|xong|r)\b/;
 const MISTAKE = compileTerms('nhầm, lộn, sai, typo, wrong');
 
 /** Finds phone numbers in reading order. A number that the chat repeats appears each time. */
@@ -74,11 +76,14 @@ export function listCurrentPhones({ key }: ChatText, phones: Mention<string>[]):
   const mistypedPhones = new Set(
     phones.flatMap((phone, index) => {
       const next = phones[index + 1];
-      const isSimilar = next?.value !== phone.value && next?.value.startsWith(phone.value.slice(0, 5));
+      const isSimilar =
+        next?.value !== phone.value && next?.value.startsWith(phone.value.slice(0, 5));
       return next && isSimilar && MISTAKE.test(key.slice(phone.end, next.start)) ? phone.value : [];
     }),
   );
-  return [...new Set(phones.map(({ value }) => value))].filter((phone) => !mistypedPhones.has(phone));
+  return [...new Set(phones.map(({ value }) => value))].filter(
+    (phone) => !mistypedPhones.has(phone),
+  );
 }
 
 /** Rejects the middle of a longer number, and a code such as DH0912345678. */
@@ -90,7 +95,11 @@ function canStartNumber({ text, key }: ChatText, { start }: Span, claimedEnd: nu
 }
 
 /** Joins the leading `groups` until they form a valid number. */
-function readNumber(chat: ChatText, groups: Mention<string>[], region: string): Mention<string> | null {
+function readNumber(
+  chat: ChatText,
+  groups: Mention<string>[],
+  region: string,
+): Mention<string> | null {
   const start = groups[0]?.start ?? 0;
   let digits = '';
   let end = start;
@@ -128,13 +137,21 @@ function isLabelled(lineBefore: string): boolean {
 /** The label nearest to the number decides. */
 function isOtherNumber(key: string, { start, end }: Span): boolean {
   const before = getLineBefore(key, start);
+  const after = getLineAfter(key, end);
   const previousLine = getPreviousLine(key, start);
-  const isAnswer = FILLER.test(before) && !/\d{6}/.test(previousLine);
+  // People group the digits of a phone, but paste an account number or a code in one piece.
+  const isUngrouped = /^\d+$/.test(key.slice(start, end));
+  const isAnswer = FILLER.test(before) && (isUngrouped || previousLine.endsWith(':'));
   const context = isAnswer ? `${previousLine} ${before}` : before;
   const phoneOffset = findLastOffset(context, PHONE_LABEL);
   const otherLabel = findMentions(context, OTHER_LABEL, () => true).at(-1);
-  // A label that has its own number between it and this one is used up.
-  const isUsed = otherLabel && /\d{5}|\d{3}[ .]\d{3}/.test(context.slice(otherLabel.end));
-  if (otherLabel && !isUsed && otherLabel.start >= phoneOffset) return true;
-  return findLastOffset(before, PHONE_LABEL) < 0 && OTHER_SUFFIX.test(getLineAfter(key, end));
+  if (
+    otherLabel &&
+    otherLabel.end > phoneOffset &&
+    !CLOSED_LABEL.test(context.slice(otherLabel.end))
+  ) {
+    return true;
+  }
+  const suffix = after === '' && isAnswer ? getLineAfter(key, end + 1) : after;
+  return phoneOffset < 0 && OTHER_SUFFIX.test(suffix) && !CLOSED_LABEL.test(suffix);
 }

@@ -50,24 +50,35 @@ export function findPrices(chat: ChatText, currency: string): Mention<number>[] 
   });
 }
 
-/** Tells units from the words that fold to the same letters, as in "12 Củ Chi" or "5 Trạm". */
+/** Tells units from the words that fold to the same letters, as in "12 Củ Chi" or "5 Bà Triệu". */
 function isMoneyUnit({ text, key }: ChatText, span: Span, unit: string, suffix: string): boolean {
   const writtenText = text.slice(span.start, span.end);
-  if (/ \p{Lu}\p{Ll}+$/u.test(writtenText) && /^ \p{Lu}/u.test(text.slice(span.end, span.end + 2))) {
+  if (
+    / \p{Lu}\p{Ll}+$/u.test(writtenText) &&
+    /^ \p{Lu}/u.test(text.slice(span.end, span.end + 2))
+  ) {
     return false;
   }
+  const isStreetName =
+    /^ba /.test(key.slice(span.start, span.end)) && /\d $/.test(getLineBefore(key, span.start));
+  if (isStreetName || /^bà/i.test(writtenText)) return false;
   if (COUNTED_NOUN.test(getLineAfter(key, span.end)) && /^tram/.test(unit)) return false;
   if (unit === 'ng') return Number.parseInt(writtenText, 10) >= 100;
-  if (/^m(?!il)/.test(unit)) return /^\d(?:[.,]\d+)?M|^\dm\d/.test(writtenText) && !/\b(?:cao|dai|rong)\b/.test(getLineBefore(key, span.start));
+  if (/^m(?!il)/.test(unit))
+    return (
+      /^\d(?:[.,]\d+)?M|^\dm\d/.test(writtenText) &&
+      !/\b(?:cao|dai|rong)\b/.test(getLineBefore(key, span.start))
+    );
   return suffix !== 'do' || isSpelledAs(writtenText.slice(-2), 'đô');
 }
 
 /** Shops leave the unit out, as in "bó này 450 nha". */
 function isBarePrice(key: string, { start, end }: Span, number: string): boolean {
-  if (/^[1-9]\d{1,4}000$/.test(number) && number.length >= 6) return !/(?:ma|otp|code|so)\b\D*$/.test(getLineBefore(key, start));
+  const before = getLineBefore(key, start);
+  if (/^[1-9]\d{2,4}000$/.test(number)) return !/\b(?:ma|otp|code|so)\b\D*$/.test(before);
   return (
     /^[1-9]\d{1,2}0$/.test(number) &&
-    PRICE_LABEL.test(getLineBefore(key, start)) &&
+    (PRICE_LABEL.test(before) || (before === '' && getLineAfter(key, end) !== '')) &&
     SENTENCE_END.test(getLineAfter(key, end))
   );
 }
@@ -75,7 +86,9 @@ function isBarePrice(key: string, { start, end }: Span, number: string): boolean
 /** Rewrites spoken amounts and slang in a form that `parseMoney` reads. */
 function spellAmount(number: string, unit: string): string {
   const toDigits = (text: string): string =>
-    text.replace(new RegExp(`\\b${NUMBER_WORD}\\b`), (word) => String(NUMBER_WORDS.indexOf(word) + 1));
+    text.replace(new RegExp(`\\b${NUMBER_WORD}\\b`), (word) =>
+      String(NUMBER_WORDS.indexOf(word) + 1),
+    );
   const digits = number === 'nua' ? '0.5' : toDigits(number);
   if (unit === 'xi' || unit === 'lit') return `${digits}00k`;
   if (unit.startsWith('tram ruoi')) return `${digits}50k`;

@@ -10,10 +10,11 @@ import {
   type Mention,
 } from './chatText';
 
-const RELATIVE = 'vợ|chồng|mẹ|má|ba|bố|sếp|người yêu|ny|bạn (?:gái|trai|ấy|đó|này)|(?:cô|chị|anh|em) ấy';
+const RELATIVE =
+  'vợ|chồng|mẹ|má|ba|bố|sếp|người yêu|ny|bạn (?:gái|trai|ấy|đó|này)|(?:cô|chị|anh|em) ấy';
 const RECIPIENT_CUE = compileTerms(
-  `(?:người|ng) nhận, nn, nhận(?=:), (?:giao|gửi|ship)(?: hoa)? (?:cho|tặng)(?! (?:mình|tôi|tui|em|anh|chị)(?! [a-z]+ [(\\d])),
-  tặng, danh thiếp, (?:số|sđt|gọi)(?: của| cho)? (?:${RELATIVE}), (?:tới|đến) nơi gọi, recipient,
+  `(?:người|ng) nhận, nn, (?<!xác |giờ |ngày )nhận(?=:), (?:giao|gửi|ship)(?: hoa)? (?:cho|tặng)(?! (?:mình|tôi|tui|em|anh|chị)(?! [a-z]+ [(\\d])),
+  tặng(?! \\d), danh thiếp, (?:số|sđt|gọi)(?: của| cho)? (?:${RELATIVE}), (?:tới|đến) nơi gọi, recipient,
   receiver, deliver to, send to, her, his, to(?=:)`,
   'g',
 );
@@ -22,7 +23,9 @@ const CUSTOMER_CUE = compileTerms(
   (?:số|sđt|đt|phone|gọi|zalo)(?: của| cho| lại)? (?:mình|tôi|tui|em|e|anh|a|chị|c)(?= là| đây| nè| nha| nhé| số|[^a-z]*$)`,
   'g',
 );
-const RECIPIENT_SUFFIX = compilePrefix('[(-]? ?(?:là )?(?:số |sđt )?(?:người|ng) nhận(?![^)]*[:\\d])');
+const RECIPIENT_SUFFIX = compilePrefix(
+  '[(-]? ?(?:là )?(?:số |sđt )?(?:người|ng) nhận(?![^)]*[:\\d])',
+);
 const MAX_NAME_DISTANCE = 8;
 
 /** Returns the number that the chat gives as the recipient's. `names` are those in the messages. */
@@ -30,18 +33,18 @@ export function findRecipientPhone(
   { key }: ChatText,
   phones: readonly Mention<string>[],
   names: readonly Mention<string>[],
-  customerName: string | undefined,
+  customerNames: readonly string[],
 ): string | undefined {
-  const customerWords = foldText(customerName ?? '').split(' ');
+  const customerWords = new Set(foldText(customerNames.join(' ')).split(' '));
   const otherNameEnds = new Set(
     names
-      .filter(({ value }) => !customerWords.includes(foldText(value).split(' ').at(-1) ?? ''))
+      .filter(({ value }) => !customerWords.has(foldText(value).split(' ').at(-1) ?? ''))
       .map(({ end }) => end),
   );
 
   function followsOtherName(start: number): boolean {
     const offsets = Array.from({ length: MAX_NAME_DISTANCE }, (_, distance) => start - distance);
-    return customerName !== undefined && offsets.some((offset) => otherNameEnds.has(offset));
+    return customerNames.length > 0 && offsets.some((offset) => otherNameEnds.has(offset));
   }
 
   return phones.find(({ start, end }, index) => {

@@ -3,12 +3,10 @@ import { createChatText, joinTerms, type ChatText, type Mention } from './chatTe
 import { CARRIER_TERMS, MONTH_TERMS, WEEKDAY_TERMS } from './vocabulary';
 
 export interface ChatLayout {
-  /** The conversation's title, which a screenshot shows above the messages. */
-  title: string | null;
+  /** The contact's name above the messages, or empty. It is the first line of `chat`. */
+  title: string;
   /** The title and the messages, one per line. An interface line becomes an empty line. */
   chat: ChatText;
-  /** Where the title ends in `chat`. */
-  titleEnd: number;
   /** The keys of the time stamps, each at the offset where it stood. */
   timestamps: Mention<string>[];
 }
@@ -25,7 +23,7 @@ const TIMESTAMP = new RegExp(
   `^(?:${CLOCK}(?:,? ${STAMP_DAY}){0,2}|(?:${STAMP_DAY},? ){1,2}(?:luc |at )?${CLOCK}|hom (?:nay|qua)|today|yesterday)[ /✓✔]*$`,
 );
 const STATUS_ITEM = joinTerms(String.raw`${CLOCK}, \d{1,3} ?%?, [345]g\+?, (?:vo ?)?lte, wi-?fi,
-  [il]{2,4}, ${CARRIER_TERMS}`);
+  [il]{1,4}, sim ?\d, [km]b?/s, sos, ${CARRIER_TERMS}`);
 const STATUS_BAR = new RegExp(`^[^a-z\\d+]*(?:${STATUS_ITEM}(?![a-z\\d])[^a-z\\d]*){0,8}$`);
 const PRESENCE = new RegExp(
   `^${joinTerms(String.raw`(?:vừa |mới |đang )*(?:truy cập|hoạt động), active, online, last seen,
@@ -37,7 +35,7 @@ const INTERFACE_LINE = new RegExp(
     type a message, (?:đã (?:gửi|nhận|xem|chuyển|đọc)|seen|read|sent|delivered)(?: lúc)?(?: ${CLOCK})?,
     kết bạn, chặn, gọi điện, gọi lại, xem trang cá nhân, view profile, nhấn đúp để, zalo, messenger,
     messages, chats?, back, quay lại, trả lời, đã chuyển tiếp, forwarded, \[?hình ảnh, hd,
-    cuộc gọi .*, missed .*call, .* đã thu hồi .*, tin nhắn đã .*, .* unsent a message,
+    cuộc gọi .*, tin nhắn thoại.*, voice message.*, missed .*call, .* đã thu hồi .*, tin nhắn đã .*, .* unsent a message,
     .* đã trả lời (?:một|bạn|tin).*, .* replied to .*, không thể trả lời .*`)}[^a-z\\d]*$`,
 );
 /** The time and sender that some apps put before each copied message. */
@@ -47,24 +45,31 @@ const COPIED_PREFIX = /^\[[\d/:., -]{4,22}(?:[AP]M)?\] ?/;
 export function parseLayout(rawLines: readonly string[]): ChatLayout {
   const lines = splitLines(rawLines).map(createChatText);
   const firstIndex = lines.findIndex(({ key }) => !isStatusBar(key) && !isInterfaceLine(key));
-  const hasTitle = firstIndex >= 0 && isTitle(lines, firstIndex);
+  const titleIndex = findTitleIndex(lines, firstIndex);
+  const title = lines[titleIndex]?.text ?? '';
 
   const timestamps: Mention<string>[] = [];
-  let text = '';
+  let text = `${title}\n\n`;
   for (const [index, line] of lines.entries()) {
-    if (index < firstIndex || firstIndex < 0) {
-      if (index > 0 && TIMESTAMP.test(line.key)) timestamps.push({ start: 0, end: 0, value: line.key });
-      continue;
-    }
     if (TIMESTAMP.test(line.key)) {
       timestamps.push({ start: text.length, end: text.length, value: line.key });
     }
-    const isHeaderLine = hasTitle && index <= firstIndex + 2;
-    const isHidden = isInterfaceLine(line.key) || (isHeaderLine && PRESENCE.test(line.key));
-    text += `${isHidden ? '' : line.text}\n${hasTitle && index === firstIndex ? '\n' : ''}`;
+    if (firstIndex < 0 || index < firstIndex || index <= titleIndex) continue;
+    const isPresence = index <= firstIndex + 2 && PRESENCE.test(line.key);
+    text += isPresence || isInterfaceLine(line.key) ? '\n' : `${line.text}\n`;
   }
-  const title = hasTitle ? (lines[firstIndex]?.text ?? null) : null;
-  return { title, titleEnd: title?.length ?? 0, chat: createChatText(text), timestamps };
+  return { title, chat: createChatText(text), timestamps };
+}
+
+/** Returns -1 without a title. In a group, the first sender's name takes its place. */
+function findTitleIndex(lines: readonly ChatText[], firstIndex: number): number {
+  if (firstIndex < 0 || !isTitle(lines, firstIndex)) return -1;
+  const isGroup = /^\d+ (?:thanh vien|members)/.test(lines[firstIndex + 1]?.key ?? '');
+  return isGroup && isProperName(lines[firstIndex + 2]?.text ?? '') ? firstIndex + 2 : firstIndex;
+}
+
+function isProperName(text: string): boolean {
+  return /^\p{Lu}[\p{L}'.-]*(?: \p{Lu}[\p{L}'.-]*){0,4}$/u.test(text);
 }
 
 function splitLines(rawLines: readonly string[]): string[] {
@@ -94,7 +99,7 @@ function isTitle(lines: readonly ChatText[], index: number): boolean {
   const isCapitalized = words.every((word) => /^\p{Lu}/u.test(word));
   const isBelowStatusBar = index > 0 && !lines.slice(1, index).some(isDayStamp);
   if (isBelowStatusBar) return words.length <= (isCapitalized ? 7 : 4) && !/[:?]/.test(text);
-  return index === 0 && isCapitalized && words.length <= 5 && !/[\d:?,]/.test(text);
+  return index === 0 && isProperName(text);
 }
 
 function isDayStamp({ key }: ChatText): boolean {

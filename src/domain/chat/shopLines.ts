@@ -3,7 +3,7 @@ import { compileTerms, findMentions, type ChatText, type Span } from './chatText
 /** Phrases after which a line is about the shop itself or its bank account. */
 const SHOP_DETAIL = new RegExp(
   `${
-    compileTerms(String.raw`mở cửa, đóng cửa, giờ làm việc, opening hours, we(?: are|'re) open,
+    compileTerms(String.raw`(?<!chị |anh |cô )(?:mở|đóng) cửa, giờ làm việc, opening hours, we(?: are|'re) open,
       open (?:daily|from), (?:địa chỉ|đc|đ/c) (?:của )?(?:shop|tiệm|cửa hàng|bên em),
       (?:shop|tiệm|cửa hàng|bên em) (?:em |mình )?(?:ở|tại|nằm ở)(?! ?i), our (?:shop|store) is,
       (?:ghé|qua) (?:shop|tiệm) (?:em )?(?:ở|tại), chủ (?:tk|tài khoản), ctk, account (?:name|holder),

@@ -20,8 +20,8 @@ export const DELIVERY_TERMS = `
   deliver(?:y|ed)?, send, pick ?(?:it )?up, collect, need(?:ed)?, arrive, ready, date, time`;
 
 export const CORRECTION_TERMS = `
-  nhầm, lộn, đổi, dời, sửa, à không, thôi, mới đúng, chuyển sang, actually, sorry, instead,
-  change, make it, correction, move`;
+  nhầm, (?:ghi|gửi|bị|à) lộn, đổi, sửa lại, à không, thôi(?! gian), mới đúng, chuyển sang, actually,
+  sorry, instead, change, make it, correction, move`;
 
 export const MONTH_TERMS = `
   jan(?:uary)?, feb(?:ruary)?, mar(?:ch)?, apr(?:il)?, may, june?, july?, aug(?:ust)?,
