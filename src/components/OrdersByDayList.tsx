@@ -22,8 +22,8 @@ export function OrdersByDayList({
   const { formatRelativeDay } = useFormatters();
   const todayStart = useTodayStart();
   if (orders.length === 0) return emptyState;
-  const sections = groupByDueDay(orders).map(({ dayStart, rows }) => ({
-    key: String(dayStart),
+  const sections = groupByDueDay(orders).map(({ dayStart, rows }, index) => ({
+    key: String(index),
     title: formatRelativeDay(dayStart, todayStart),
     orders: rows,
   }));

@@ -93,6 +93,16 @@ test.each([
   expect(await findNumbers(database, '', options)).toEqual(expectedNumbers);
 });
 
+test('an order with the words side by side comes before a later one that has them apart', async () => {
+  const { database } = await openTestDatabase([
+    buildCustomer({ name: 'Nguyễn Thu Hà' }),
+    buildCustomer({ id: 'linh', name: 'Dương Thùy Linh' }),
+    buildOrder({ number: 1 }),
+    buildOrder({ number: 2, customerId: 'linh', address: '5 Hai Bà Trưng' }),
+  ]);
+  expect(await findNumbers(database, 'thu ha')).toEqual([1, 2]);
+});
+
 test('a renamed customer’s orders are found by the new name', async () => {
   const { database } = await openTestDatabase(RECORDS);
   await writeChanges(database, [{ type: 'customer', id: 'vy', fields: { name: 'Mai Chi' } }]);

@@ -6,11 +6,11 @@ import { queryOrderSummaries } from './orderSummaries';
 import { IS_UNPAID_ORDER, type Page } from './sql';
 
 /**
- * Returns a page of matches, latest due time first. It scans one covering index and stops when the
- * page is full. `instr` has no wildcards, so `%` and `_` are ordinary text.
+ * Returns a page of matches: the closest first, then by latest due time. It scans one covering
+ * index. `instr` has no wildcards, so `%` and `_` are ordinary text.
  */
 export function searchOrders(reader: Reader, search: OrderSearch & Page): Promise<OrderSummary[]> {
-  const { substrings, orderNumber } = parseOrderQuery(search);
+  const { substrings, orderNumber, phrase } = parseOrderQuery(search);
   const conditions = ['deleted_at IS NULL', ...substrings.map(() => 'instr(search_text, ?) > 0')];
   const parameters: SqlValue[] = [...substrings];
 
@@ -19,14 +19,24 @@ export function searchOrders(reader: Reader, search: OrderSearch & Page): Promis
     conditions.push("iif(cancelled_at IS NULL, status, 'cancelled') = ?");
     parameters.push(search.status);
   }
-  const exactNumberFirst = orderNumber === null ? '' : `number = ${orderNumber} DESC,`;
-  const ordering = `ORDER BY ${exactNumberFirst} due_at DESC, number DESC`;
+  const ranking = createRanking(orderNumber, phrase);
+  const ordering = `ORDER BY ${ranking.terms} due_at DESC, number DESC`;
   return queryOrderSummaries(
     reader,
     `WHERE rowid IN (
        SELECT rowid FROM orders INDEXED BY orders_for_search WHERE ${conditions.join(' AND ')}
        ${ordering} LIMIT ? OFFSET ?
      ) ${ordering}`,
-    [...parameters, search.limit, search.offset],
+    [...parameters, ...ranking.parameters, search.limit, search.offset, ...ranking.parameters],
   );
+}
+
+/** Without a ranking, the scan follows the index and stops when the page is full. */
+function createRanking(
+  orderNumber: number | null,
+  phrase: string | null,
+): { terms: string; parameters: SqlValue[] } {
+  if (orderNumber !== null) return { terms: 'number = ? DESC,', parameters: [orderNumber] };
+  if (phrase !== null) return { terms: 'instr(search_text, ?) > 0 DESC,', parameters: [phrase] };
+  return { terms: '', parameters: [] };
 }

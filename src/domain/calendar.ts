@@ -45,16 +45,18 @@ export function listMonthWeeks(month: TimeRange, currency: string): (CalendarDay
   );
 }
 
-/** Groups rows that are sorted by due time, in either direction. */
+/** Groups consecutive rows that are due on the same day. */
 export function groupByDueDay<Row extends Pick<OrderSummary, 'dueAt'>>(
   rows: readonly Row[],
 ): DayGroup<Row>[] {
-  const groups = new Map<number, DayGroup<Row>>();
+  const groups: DayGroup<Row>[] = [];
   for (const row of rows) {
-    const dayNumber = getLocalDayNumber(row.dueAt);
-    const group = groups.get(dayNumber) ?? { dayStart: getDayStart(row.dueAt), rows: [] };
-    group.rows.push(row);
-    groups.set(dayNumber, group);
+    const lastGroup = groups.at(-1);
+    if (lastGroup && getLocalDayNumber(lastGroup.dayStart) === getLocalDayNumber(row.dueAt)) {
+      lastGroup.rows.push(row);
+    } else {
+      groups.push({ dayStart: getDayStart(row.dueAt), rows: [row] });
+    }
   }
-  return [...groups.values()];
+  return groups;
 }

@@ -15,6 +15,8 @@ export interface ParsedOrderQuery {
   substrings: string[];
   /** The order with this number comes first. */
   orderNumber: number | null;
+  /** Orders that have the words side by side come first. Null for fewer than two words. */
+  phrase: string | null;
 }
 
 const WORD = /[\p{L}\p{N}][\p{L}\p{N}\p{M}]*/gu;
@@ -35,12 +37,17 @@ export function parseOrderQuery({
 }: Pick<OrderSearch, 'text' | 'region'>): ParsedOrderQuery {
   const [, marker, digits, letter] = ORDER_NUMBER.exec(foldText(text.slice(0, 20))) ?? [];
   const orderNumber = digits ? Number(digits) : null;
-  if (marker) return { substrings: [markWordStart(`${digits}${letter}`)], orderNumber };
+  if (marker)
+    return { substrings: [markWordStart(`${digits}${letter}`)], orderNumber, phrase: null };
 
   const substrings = parseCustomerQuery(text, region).map((term) =>
     DIGIT_RUN.test(term) ? term : term.replace(WORD, markWordStart),
   );
-  return { substrings, orderNumber };
+  return {
+    substrings,
+    orderNumber,
+    phrase: substrings.length > 1 ? createSearchText([text]) : null,
+  };
 }
 
 /**
