@@ -23,6 +23,10 @@
       body svg text {
         font-family: -apple-system, Inter, Roboto, system-ui, sans-serif;
       }
+      /* React Navigation sets its own font inline. */
+      [style*='system-ui'] {
+        font-family: -apple-system, Inter, Roboto, system-ui, sans-serif !important;
+      }
       input,
       textarea {
         outline: none;

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, Text, View } from 'react-native';
+import { Pressable, ScrollView, Text, View } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import Modal from 'react-native-modal';
 import { useSafeAreaFrame, useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -43,7 +43,9 @@ export function BottomSheet({
     <Modal
       isVisible={isVisible}
       aria-label={title}
-      onBackdropPress={onClose}
+      customBackdrop={
+        <Pressable aria-hidden accessible={false} onPress={onClose} className="flex-1 bg-ink" />
+      }
       onBackButtonPress={onClose}
       onModalHide={onHidden}
       animationInTiming={ANIMATION_DURATION_MS}

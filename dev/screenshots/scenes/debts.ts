@@ -23,7 +23,7 @@ export const scenes: Scene[] = [
         shopId,
       );
       await openScreen('Invoice', {
-        orderId: await findId("orders WHERE total > paid_amount AND status = 'new'"),
+        orderId: await findId('orders WHERE total > paid_amount AND cancelled_at IS NULL'),
       });
       await captureScreen('invoice-without-bank');
     },

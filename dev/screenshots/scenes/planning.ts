@@ -32,8 +32,6 @@ export const scenes: Scene[] = [
       );
       await openScreen('RecentlyDeleted');
       await captureScreen('deleted');
-      await tapControl(t('search.deleted.restore'));
-      await captureScreen('deleted-empty');
     },
   },
   {
@@ -45,6 +43,17 @@ export const scenes: Scene[] = [
       await tapControl(t('common.close'));
       await tapControl(t('tabs.calendar'));
       await captureScreen('calendar-peak');
+    },
+  },
+  {
+    shop: 'emptyShop',
+    async run({ t, captureScreen, openScreen, tapControl }) {
+      await tapControl(t('tabs.calendar'));
+      await captureScreen('calendar-empty');
+      await tapControl(t('calendar.upcoming'));
+      await captureScreen('upcoming-empty');
+      await openScreen('RecentlyDeleted');
+      await captureScreen('deleted-empty');
     },
   },
 ];

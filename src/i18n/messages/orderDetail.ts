@@ -80,7 +80,7 @@ export const orderDetail = defineMessages({
     stepperHint: 'Chạm để sang bước tiếp. Nhấn giữ để lùi một bước.',
     stepBack: 'Lùi về {{status}}',
     invoice: 'Phiếu',
-    orderAgain: 'Đặt lại',
+    orderAgain: 'Đặt lại đơn này',
     reopen: 'Mở lại đơn',
     deleteOrder: 'Xóa đơn',
     deleteTitle: 'Xóa đơn #{{number}}?',

@@ -48,7 +48,7 @@ export const payments = defineMessages({
     save: 'Lưu khoản thu',
     date: 'Ngày',
     voided: 'Đã hủy',
-    overpayWarning: 'Số này nhiều hơn số còn thiếu {{amount}}.',
+    overpayWarning: 'Với số này, khách sẽ trả dư {{amount}}.',
     saveOverpayment: 'Vẫn ghi nhận trả dư',
     refund: 'Hoàn lại {{amount}}',
     refundTitle: 'Hoàn tiền',
