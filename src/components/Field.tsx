@@ -5,6 +5,8 @@ import { Icon } from './Icon';
 
 export interface FieldProps {
   label: string;
+  /** At the end of the label's line, so that showing it moves nothing. */
+  labelDetail?: string;
   isRequired?: boolean;
   error?: string;
   warning?: string;
@@ -15,6 +17,7 @@ export interface FieldProps {
 /** The label above a control and the message below it. */
 export function Field({
   label,
+  labelDetail,
   isRequired,
   error,
   warning,
@@ -24,10 +27,17 @@ export function Field({
 }: FieldProps & { children: ReactNode }): ReactNode {
   return (
     <View className={`gap-1.5 ${className}`}>
-      <Text className="text-sm font-semibold text-ink">
-        {label}
-        {isRequired && <Text className="text-danger"> *</Text>}
-      </Text>
+      <View className="flex-row justify-between gap-2">
+        <Text className="shrink text-sm font-semibold text-ink">
+          {label}
+          {isRequired && <Text className="text-danger"> *</Text>}
+        </Text>
+        {labelDetail ? (
+          <Text numberOfLines={1} className="flex-1 text-right text-sm font-medium text-accent">
+            {labelDetail}
+          </Text>
+        ) : null}
+      </View>
       {children}
       {error ? <FieldError message={error} /> : null}
       {!error && warning ? <Text className="text-sm text-warning">{warning}</Text> : null}

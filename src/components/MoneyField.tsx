@@ -10,7 +10,7 @@ import { Chip, ChipGroup } from './Chip';
 import { TextField, type TextFieldProps } from './TextField';
 
 /**
- * Holds the amount as text. While it is typed the parsed amount shows below, and on blur the text
+ * Holds the amount as text. While it is typed the parsed amount shows above, and on blur the text
  * is formatted. An ambiguous amount offers its readings as chips.
  */
 export function MoneyField({
@@ -52,7 +52,7 @@ export function MoneyField({
         selectTextOnFocus
         {...fieldProps}
         error={error}
-        hint={isPreviewShown ? formatMoney(parsed.minorUnits) : fieldProps.hint}
+        labelDetail={isPreviewShown ? formatMoney(parsed.minorUnits) : undefined}
         onFocus={(event) => {
           setIsFocused(true);
           onFocus?.(event);

@@ -15,6 +15,7 @@ export interface TextFieldProps extends FieldProps, Omit<TextInputProps, 'classN
 
 export function TextField({
   label,
+  labelDetail,
   isRequired,
   error,
   warning,
@@ -27,7 +28,7 @@ export function TextField({
 }: TextFieldProps): ReactNode {
   const [isFocused, setIsFocused] = useState(false);
   return (
-    <Field {...{ label, isRequired, error, warning, hint, className }}>
+    <Field {...{ label, labelDetail, isRequired, error, warning, hint, className }}>
       <View className={getFieldBoxClassName(Boolean(error), isFocused)}>
         <TextInput
           aria-label={label}
