@@ -1,6 +1,6 @@
 import { AxiosError, type AxiosAdapter } from 'axios';
 
-import type { ServerConnection } from '../../src/services/serverConnection';
+import type { ServerConnection, UploadFile } from '../../src/services/serverConnection';
 import type { FakeNetworkMonitor } from './device';
 
 export interface FakeServerConnection extends ServerConnection {
@@ -29,4 +29,10 @@ export function createFakeServerConnection(
     },
   };
   return fake;
+}
+
+/** Browsers and Node upload bytes, not file URIs. */
+export async function createBlobPart(file: UploadFile): Promise<Blob> {
+  const bytes = Uint8Array.from((await file.readBytes()) ?? []);
+  return new File([bytes], 'photo.jpg', { type: 'image/jpeg' });
 }

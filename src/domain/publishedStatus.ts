@@ -1,0 +1,37 @@
+import { PROGRESS_STATUSES, type ProgressStatus } from './status';
+
+/** An assigned order's status on the owner's device, and the last one known from the server. */
+export interface PublishedStatus {
+  localStatus: ProgressStatus;
+  /** Differs from `localStatus` while a change of the owner is unsent. */
+  serverStatus: ProgressStatus;
+}
+
+/**
+ * Follows one event of the server's feed. When the owner and a staff member both moved the order,
+ * the later stage wins, so neither side's stale change undoes Delivered.
+ */
+export function followStatusEvent(
+  { localStatus, serverStatus }: PublishedStatus,
+  event: { toStatus: ProgressStatus; isByStaff: boolean },
+): PublishedStatus {
+  const hasUnsentChange = localStatus !== serverStatus;
+  const isAdopted =
+    !hasUnsentChange || (event.isByStaff && isLaterStage(event.toStatus, localStatus));
+  return { localStatus: isAdopted ? event.toStatus : localStatus, serverStatus: event.toStatus };
+}
+
+/** Tells whether the owner's unsent change replaces `currentStatus`, which the server holds now. */
+export function shouldSendStatus(
+  localStatus: ProgressStatus,
+  knownServerStatus: ProgressStatus | null,
+  currentStatus: ProgressStatus,
+): boolean {
+  return currentStatus === knownServerStatus
+    ? localStatus !== currentStatus
+    : isLaterStage(localStatus, currentStatus);
+}
+
+function isLaterStage(status: ProgressStatus, otherStatus: ProgressStatus): boolean {
+  return PROGRESS_STATUSES.indexOf(status) > PROGRESS_STATUSES.indexOf(otherStatus);
+}

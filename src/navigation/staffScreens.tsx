@@ -1,0 +1,23 @@
+import { JobCurrencyProvider } from '../screens/jobs/JobCurrencyProvider';
+import { JobDetailScreen } from '../screens/jobs/JobDetailScreen';
+import { JobInvoiceScreen } from '../screens/jobs/JobInvoiceScreen';
+import { JobsScreen } from '../screens/jobs/JobsScreen';
+import { StaffSettingsScreen } from '../screens/jobs/StaffSettingsScreen';
+import { SignInScreen } from '../screens/signIn/SignInScreen';
+import { ActivityScreen } from '../screens/staff/ActivityScreen';
+import { Stack } from './stack';
+
+/** Every screen of a staff member's phone. */
+export const STAFF_SCREENS = (
+  <Stack.Group
+    navigationKey="staff"
+    screenLayout={({ children }) => <JobCurrencyProvider>{children}</JobCurrencyProvider>}
+  >
+    <Stack.Screen name="Jobs" component={JobsScreen} />
+    <Stack.Screen name="JobDetail" component={JobDetailScreen} />
+    <Stack.Screen name="JobInvoice" component={JobInvoiceScreen} />
+    <Stack.Screen name="StaffSettings" component={StaffSettingsScreen} />
+    <Stack.Screen name="StaffActivity" component={ActivityScreen} />
+    <Stack.Screen name="StaffSignIn" component={SignInScreen} />
+  </Stack.Group>
+);
