@@ -10,6 +10,7 @@ import { DataSection } from './DataSection';
 import { FaultSection } from './FaultSection';
 import { ProSection } from './ProSection';
 import { ReminderSection } from './ReminderSection';
+import { StaffSection } from './StaffSection';
 
 /** A tab at the screen's left edge that opens the development controls. */
 export function DevPanel(): ReactNode {
@@ -36,6 +37,7 @@ export function DevPanel(): ReactNode {
       <ProSection onClose={() => setIsOpen(false)} />
       <ReminderSection />
       <CloudSection />
+      <StaffSection />
     </ScrollView>
   );
 }

@@ -1,7 +1,9 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 
 import { Button } from '../../components/Button';
+import { IconButton } from '../../components/IconButton';
 import { useFormatters } from '../../hooks/useFormatters';
 import type { OrderSelection } from '../../hooks/useOrderSelection';
 import { useShop } from '../../hooks/useShop';
@@ -9,6 +11,7 @@ import { useStatusActions } from '../../hooks/useStatusActions';
 import { useToast } from '../../hooks/useToast';
 import { useServices } from '../../services/useServices';
 import { useLazyGetDeliveryStopsQuery } from '../../store/planning';
+import { useAssignOrders } from '../staff/useAssignOrders';
 import { createDeliveryRunText } from './createDeliveryRunText';
 
 /** The bottom bar of selection mode. */
@@ -20,6 +23,7 @@ export function SelectionActions({ selection }: { selection: OrderSelection }): 
   const toast = useToast();
   const { advanceOrders } = useStatusActions();
   const [getDeliveryStops] = useLazyGetDeliveryStopsQuery();
+  const assignOrders = useAssignOrders();
   const { selectedOrders } = selection;
   const isEmpty = selectedOrders.length === 0;
 
@@ -34,8 +38,21 @@ export function SelectionActions({ selection }: { selection: OrderSelection }): 
     if (await advanceOrders(selectedOrders)) selection.endSelection();
   }
 
+  async function assignSelection(): Promise<void> {
+    if (await assignOrders(selectedOrders.map((order) => order.id))) selection.endSelection();
+  }
+
   return (
     <>
+      <View className="-mr-1 justify-center">
+        <IconButton
+          icon="person-add-outline"
+          variant="filled"
+          label={t('staff.assign.action')}
+          isDisabled={isEmpty}
+          onPress={assignSelection}
+        />
+      </View>
       <Button
         label={t('peakDay.run.share')}
         variant="secondary"
