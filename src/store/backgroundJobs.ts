@@ -1,5 +1,6 @@
 import type { Services } from '../services/services';
 import { runSync } from '../sync/icloud/runSync';
+import { syncStaffOnce } from '../sync/staff/staffSync';
 import { loadAppContext, type AppContext } from './appContext';
 import { reconcileReminders } from './reminders/reconcileReminders';
 
@@ -9,7 +10,7 @@ export type BackgroundJob = (context: AppContext) => Promise<unknown>;
 const refreshReminders: BackgroundJob = (context) => reconcileReminders(context, 'all');
 
 /** Reminders come last, so that they include the changes that the other jobs fetched. */
-const BACKGROUND_JOBS: BackgroundJob[] = [runSync, refreshReminders];
+const BACKGROUND_JOBS: BackgroundJob[] = [syncStaffOnce, runSync, refreshReminders];
 
 /** An entry point calls this at module scope, since a background launch mounts no component. */
 export function defineBackgroundTask(services: Services): void {

@@ -35,7 +35,7 @@ export function RemindersScreen(): ReactNode {
 
   const rows: Record<ReminderType, Omit<RowContentProps, 'title'>> = {
     before_delivery: { icon: 'alarm-outline', tone: 'accent', subtitle: useLeadTimeLabel() },
-    late: { icon: 'alert-circle-outline', tone: 'danger', subtitle: t('reminders.lateHint') },
+    late: { icon: 'hourglass-outline', tone: 'warning', subtitle: t('reminders.lateHint') },
     unpaid: { icon: 'wallet-outline', tone: 'due', subtitle: t('reminders.unpaidHint') },
   };
 
@@ -69,7 +69,7 @@ export function RemindersScreen(): ReactNode {
         <RowGroup>
           <ListRow
             icon="stopwatch-outline"
-            tone="warning"
+            tone="approval"
             title={t('reminders.exactAlarms')}
             subtitle={t('reminders.exactAlarmsHint')}
             onPress={() => void runOrShowError(openExactAlarmSettings, t('common.linkFailed'))}

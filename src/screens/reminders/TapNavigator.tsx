@@ -37,9 +37,10 @@ export function TapNavigator(): null {
 }
 
 function openTarget(target: NavigationTarget): void {
-  const { name, params } = getRoute(target);
+  const routeNames = navigationRef.getRootState()?.routeNames ?? [];
+  const { name, params } = getRoute(target, routeNames.includes('Jobs'));
   // A notification can outlive its screen, for example when a member of staff has left the shop.
-  if (!navigationRef.getRootState()?.routeNames.includes(name)) return;
+  if (!routeNames.includes(name)) return;
   if (target.type === 'home') {
     navigationRef.dispatch(CommonActions.navigate(name, params, { pop: true }));
     return;
@@ -51,10 +52,13 @@ function openTarget(target: NavigationTarget): void {
   if (!isAlreadyOpen) navigationRef.dispatch(StackActions.push(name, params));
 }
 
-function getRoute(target: NavigationTarget): { name: keyof RootStackParamList; params?: object } {
+function getRoute(
+  target: NavigationTarget,
+  isStaffPhone: boolean,
+): { name: keyof RootStackParamList; params?: object } {
   switch (target.type) {
     case 'home':
-      return { name: 'Tabs', params: { screen: 'Today' } };
+      return isStaffPhone ? { name: 'Jobs' } : { name: 'Tabs', params: { screen: 'Today' } };
     case 'debts':
       return { name: 'Debts' };
     case 'order':
