@@ -16,6 +16,7 @@ export function SwitchRow({ isOn, onChange, isDisabled, ...content }: SwitchRowP
     <View className={ROW_CLASS_NAME}>
       <RowContent {...content} />
       <Switch
+        accessible
         aria-label={content.title}
         value={isOn}
         onValueChange={onChange}
