@@ -11,11 +11,12 @@ import {
   type SyncMembership,
 } from '../../domain/cloudSync';
 import type { VersionedRecord } from '../../domain/records';
+import type { CloudStorage } from '../../services/cloudStorage';
 import type { SyncContext } from '../syncContext';
-import { listSyncFiles, readSyncFile, sortForImport } from './cloudFiles';
+import { listSyncFiles, readSyncFile, type ListedFile } from './cloudFiles';
 import { startFullExport } from './exportChanges';
 import { recordSuffixClaim, type SuffixClaim } from './suffixClaims';
-import { PHOTOS_DIRECTORY, RECORDS_DIRECTORY } from './syncFormat';
+import { PHOTOS_DIRECTORY, RECORDS_DIRECTORY, type SyncFile } from './syncFormat';
 import { runWithSyncLock } from './syncLock';
 
 const DEVICE_ID_KEY = 'icloudDeviceId';
@@ -39,13 +40,13 @@ export async function discoverShop(context: SyncContext): Promise<DiscoveredShop
   const { cloudStorage } = context.services;
   if ((await cloudStorage.getAccountId()) === null) return null;
   const files = await listSyncFiles(cloudStorage);
-  const deviceCount = new Set(files.map((file) => file.deviceId)).size;
 
   const shops: VersionedRecord[] = [];
   const claims: SuffixClaim[] = [];
-  for (const { path, deviceId } of sortForImport(files).slice(0, deviceCount)) {
-    const content = await readSyncFile(cloudStorage, path, DISCOVERY_TIMEOUT_MS);
-    if (typeof content === 'string') continue;
+  for (const deviceId of new Set(files.map((file) => file.deviceId))) {
+    const deviceFiles = files.filter((file) => file.deviceId === deviceId);
+    const content = await readFirstIntactFile(cloudStorage, deviceFiles);
+    if (!content) continue;
     shops.push(content.shop);
     claims.push({ deviceId, suffix: content.numberSuffix });
   }
@@ -53,6 +54,19 @@ export async function discoverShop(context: SyncContext): Promise<DiscoveredShop
   if (!record) return null;
   const relation = await context.database.read((reader) => queryShopRelation(reader, record));
   return { record, relation, claims };
+}
+
+/** Gives up at a file that does not download, since the others would time out too. */
+async function readFirstIntactFile(
+  cloudStorage: CloudStorage,
+  files: readonly ListedFile[],
+): Promise<SyncFile | null> {
+  for (const { path } of files) {
+    const content = await readSyncFile(cloudStorage, path, DISCOVERY_TIMEOUT_MS);
+    if (content === 'downloading') break;
+    if (typeof content !== 'string') return content;
+  }
+  return null;
 }
 
 /** Turns sync on for the signed-in account, and adopts `shop` unless it is this device's already. */
