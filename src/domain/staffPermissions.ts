@@ -6,17 +6,17 @@ export interface StaffPermissions {
   canSendInvoice: boolean;
 }
 
-export interface JobState {
+interface JobState {
   status: ProgressStatus;
   isCancelled: boolean;
   /** True while the job's last status change is a forward step of the acting member. */
   canUndo: boolean;
 }
 
-export type StaffAction =
+type StaffAction =
   { action: 'status_changed'; toStatus: ProgressStatus } | { action: 'invoice_sent' };
 
-export type StaffDenial = 'job_cancelled' | 'permission_denied' | 'invalid_transition';
+type StaffDenial = 'job_cancelled' | 'permission_denied' | 'invalid_transition';
 
 /**
  * Returns why a staff member may not perform `request` on an assigned job, or null if they may.

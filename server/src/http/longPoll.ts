@@ -21,13 +21,13 @@ export async function runLongPoll<Result>(
 ): Promise<Result> {
   let isExpired = waitSeconds === 0;
   let resume = (): void => {};
-  const expire = (): void => {
+  const expireWait = (): void => {
     isExpired = true;
     resume();
   };
-  const timer = setTimeout(expire, waitSeconds * 1000);
+  const timer = setTimeout(expireWait, waitSeconds * 1000);
   const unsubscribe = listener.subscribe(topicId, () => resume());
-  reply.raw.once('close', expire);
+  reply.raw.once('close', expireWait);
   try {
     for (;;) {
       // Created before the read, so that a change committed during the read is not missed.

@@ -5,7 +5,7 @@ import { MAX_NAME_LENGTH } from '../../domain/limits';
 import { countCharacters, normalizeText } from '../../domain/text';
 
 export const MAX_BODY_BYTES = 1024 * 1024;
-export const MAX_WAIT_SECONDS = 25;
+const MAX_WAIT_SECONDS = 25;
 
 /** Every error code, with the HTTP status that it is sent with. */
 export const API_ERROR_STATUSES = {
