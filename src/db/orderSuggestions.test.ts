@@ -54,13 +54,22 @@ describe('customer suggestions', () => {
     expect(await suggestFor('ng', changes)).toMatchObject([{ id: 'b' }, { id: 'a' }]);
   });
 
-  test('are the four most recent buyers', async () => {
+  test('are the four latest buyers when all have one order', async () => {
     const changes = [1, 2, 3, 4, 5, 6].flatMap((number) => [
       buildCustomer({ id: `customer-${number}` }),
       buildOrder({ number, customerId: `customer-${number}`, dueAt: number }),
     ]);
     const ids = (await suggestFor('09', changes)).map((customer) => customer.id);
     expect(ids).toEqual(['customer-6', 'customer-5', 'customer-4', 'customer-3']);
+  });
+
+  test('put a frequent buyer before more recent ones', async () => {
+    const changes = [1, 2, 3, 4, 5, 6].flatMap((number) => [
+      buildCustomer({ id: `customer-${number}` }),
+      buildOrder({ number, customerId: `customer-${number}`, dueAt: number }),
+    ]);
+    const secondOrder = buildOrder({ number: 7, customerId: 'customer-1', dueAt: 0 });
+    expect((await suggestFor('09', [...changes, secondOrder]))[0]?.id).toBe('customer-1');
   });
 
   test('leave out deleted customers', async () => {

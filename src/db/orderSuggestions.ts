@@ -1,6 +1,10 @@
 import type { CustomerSummary } from '../domain/customer';
 import type { TimeRange } from '../domain/dates';
 import type { CustomerContact } from '../domain/orderDraft/customer';
+import {
+  pickSuggestedCustomers,
+  SUGGESTION_CANDIDATE_COUNT,
+} from '../domain/orderDraft/customerRanking';
 import type { PastProduct } from '../domain/orderDraft/pastProducts';
 import type { Recipient } from '../domain/orderDraft/recipient';
 import { queryCustomerSummaries } from './customerSummaries';
@@ -13,7 +17,6 @@ import {
   queryOneRow,
 } from './sql';
 
-const CUSTOMER_SUGGESTION_COUNT = 4;
 const RECIPIENT_SUGGESTION_COUNT = 6;
 // Suggestions read only the latest rows, so their cost does not grow with the order book.
 const RECENT_ORDER_COUNT = 200;
@@ -29,7 +32,7 @@ const SELECT_CUSTOMER_ORDER_IDS = `SELECT id FROM orders INDEXED BY orders_by_cu
   WHERE customer_id = ? AND ${IS_ACTIVE_ORDER}
   ORDER BY due_at DESC LIMIT ${RECENT_CUSTOMER_ORDER_COUNT}`;
 
-/** Returns the customers that have a term for every prefix, most recent buyer first. */
+/** Returns frequent and recent buyers among the customers that have a term for every prefix. */
 export async function suggestCustomers(
   reader: Reader,
   prefixes: readonly string[],
@@ -44,17 +47,17 @@ export async function suggestCustomers(
        WHERE ${IS_ACTIVE_ORDER} ORDER BY due_at DESC LIMIT ${RECENT_ORDER_COUNT}
      ) AS recent_orders
      WHERE ${prefixes.map(() => HAS_PREFIX).join(' AND ')}
-     GROUP BY customer_id ORDER BY max(due_at) DESC, id LIMIT ${CUSTOMER_SUGGESTION_COUNT}`,
+     GROUP BY customer_id ORDER BY max(due_at) DESC, id LIMIT ${SUGGESTION_CANDIDATE_COUNT}`,
     bounds,
   );
-  if (rows.length < CUSTOMER_SUGGESTION_COUNT) {
+  if (rows.length < SUGGESTION_CANDIDATE_COUNT) {
     rows = await reader.query<{ id: string }>(
       `SELECT DISTINCT matches.customer_id AS id
        FROM (${prefixes.map(() => SELECT_PREFIX_MATCHES).join(' INTERSECT ')}) AS matches
        ORDER BY (
          SELECT max(due_at) FROM orders INDEXED BY orders_by_customer
          WHERE orders.customer_id = matches.customer_id AND ${IS_ACTIVE_ORDER}
-       ) DESC, matches.customer_id LIMIT ${CUSTOMER_SUGGESTION_COUNT}`,
+       ) DESC, matches.customer_id LIMIT ${SUGGESTION_CANDIDATE_COUNT}`,
       bounds,
     );
   }
@@ -62,7 +65,8 @@ export async function suggestCustomers(
   const customers = await queryCustomerSummaries(reader, `WHERE id IN ${JSON_LIST}`, [
     JSON.stringify(ids),
   ]);
-  return customers.sort((first, second) => ids.indexOf(first.id) - ids.indexOf(second.id));
+  customers.sort((first, second) => ids.indexOf(first.id) - ids.indexOf(second.id));
+  return pickSuggestedCustomers(customers);
 }
 
 export async function findCustomerSummary(

@@ -1,4 +1,5 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
+import { DeviceEventEmitter, Platform } from 'react-native';
 
 import { queryEntities } from '../../src/db/records';
 import { DAY_MS } from '../../src/domain/dates';
@@ -222,3 +223,13 @@ describe('editing', () => {
     expect(await screen.findByText('Discard your changes?')).toBeOnTheScreen();
   });
 });
+
+if (Platform.OS === 'android') {
+  test('the back button returns to the previous step', async () => {
+    await launchShopWithOrder();
+    await startOrder('Chị Yến');
+    await screen.findByLabelText('Description');
+    act(() => DeviceEventEmitter.emit('hardwareBackPress'));
+    expect(await screen.findByLabelText('Name')).toHaveDisplayValue('Chị Yến');
+  });
+}

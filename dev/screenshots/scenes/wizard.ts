@@ -12,7 +12,7 @@ async function takeReturningCustomerOrder(context: SceneContext): Promise<void> 
   await tapControl(t('common.newOrder'));
   await waitForText(t('wizard.steps.customer'));
   await captureScreen('customer-blank');
-  await typeText(t('wizard.phone'), '0901');
+  await typeText(t('wizard.phone'), '090');
   await waitForText(/^090 123 4567/);
   await captureScreen('customer-suggestions');
   await tapControl('090 123 4567');
@@ -38,6 +38,7 @@ async function takeReturningCustomerOrder(context: SceneContext): Promise<void> 
   await captureScreen('payment');
   await typeText(t('payments.deliveryFee'), '30k');
   await typeText(t('payments.total'), '480k');
+  await page.keyboard.press('Tab');
   await tapControl('50%');
   await captureScreen('payment-discount');
   await scrollToText(t('wizard.depositReceivedOn'));

@@ -31,7 +31,7 @@ export const wizard = defineMessages({
     phonePlaceholder: 'Type to find a customer',
     name: 'Name',
     namePlaceholder: 'Customer name',
-    savedCustomer: 'Returning customer',
+    savedCustomer: 'Saved customer',
     changeCustomer: 'Choose another customer',
     noCustomerYet: 'No customer yet',
     samePerson: {
@@ -128,7 +128,7 @@ export const wizard = defineMessages({
     phonePlaceholder: 'Gõ số để tìm khách quen',
     name: 'Tên khách',
     namePlaceholder: 'Tên người đặt hoa',
-    savedCustomer: 'Khách quen',
+    savedCustomer: 'Khách đã lưu',
     changeCustomer: 'Chọn khách khác',
     noCustomerYet: 'Chưa có khách',
     samePerson: {

@@ -14,6 +14,9 @@ import { DraftField } from './DraftField';
 import { useDraftForm, useMoneyFormat } from './DraftFormContext';
 import { DraftSummary } from './DraftSummary';
 
+/** From this many minor units on, the total needs a row of its own. */
+const LONG_TOTAL = 10_000_000;
+
 export function TotalCard(): ReactNode {
   const { t } = useTranslation();
   const { draft, updateDraft, setFields } = useDraftForm();
@@ -42,7 +45,7 @@ export function TotalCard(): ReactNode {
           component={MoneyField}
           label={t('payments.total')}
           placeholder={formatMoneyInput(total, format.currency, format.language)}
-          className="min-w-40 flex-[5]"
+          className={total >= LONG_TOTAL ? 'w-full' : 'min-w-40 flex-[5]'}
           value={draft.enteredTotal ?? formatDraftAmount(total, format)}
           onChangeText={(enteredTotal) => setFields({ enteredTotal })}
         />

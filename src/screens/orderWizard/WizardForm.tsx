@@ -93,6 +93,7 @@ export function WizardForm({
                 ? t('wizard.next')
                 : t('wizard.nextStep', { step: t(`wizard.steps.${nextStep}`) })
             }
+            icon={editedOrder ? 'arrow-forward' : undefined}
             className={editedOrder ? '' : 'flex-1'}
             onPress={() => flow.advanceTo(nextStep)}
           />

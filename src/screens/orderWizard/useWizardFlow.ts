@@ -41,6 +41,7 @@ export function useWizardFlow(
   const [focusRequest, setFocusRequest] = useState<DraftForm['focusRequest']>(null);
   const [isSaving, setIsSaving] = useState(false);
   const isRunningRef = useRef(false);
+  const hasFailedRef = useRef(false);
   const errors = refusedPaths.length > 0 ? validateDraft(draft, context) : [];
 
   const showStep = useCallback(
@@ -71,7 +72,7 @@ export function useWizardFlow(
   async function runExclusively(action: () => Promise<void>): Promise<void> {
     if (isRunningRef.current) return;
     isRunningRef.current = true;
-    await toast.runOrShowError(action);
+    hasFailedRef.current = !(await toast.runOrShowError(action));
     isRunningRef.current = false;
     setIsSaving(false);
   }
@@ -94,6 +95,8 @@ export function useWizardFlow(
         if (!validDraft) return;
         setIsSaving(true);
         await saveOrder(createOrderInput(validDraft, context));
+        // An error toast stays until another toast replaces it.
+        if (hasFailedRef.current) toast.showMessage(t('common.saved'));
       }),
   };
 }
