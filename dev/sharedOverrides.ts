@@ -1,5 +1,5 @@
-import { createFakeBilling } from '../test/fakes/billing';
 import { createFakeNetworkMonitor } from '../test/fakes/device';
+import { createDevBilling } from './devBilling';
 import { createDevClock } from './devClock';
 import { createDevServerConnection } from './devServerConnection';
 import { createDevSqlDriver } from './devSqlDriver';
@@ -9,7 +9,7 @@ const networkMonitor = createFakeNetworkMonitor();
 
 /** Services that the dev entry point replaces on a phone and in the browser alike. */
 export const sharedOverrides = {
-  billing: createFakeBilling(clock),
+  billing: createDevBilling(clock),
   clock,
   networkMonitor,
   serverConnection: createDevServerConnection(networkMonitor),
