@@ -47,9 +47,6 @@ export const scenes: Scene[] = [
 
       await tapControl(t('photos.view.finished'));
       await captureScreen('viewer');
-      await tapControl(t('photos.remove'));
-      await captureScreen('remove');
-      await tapControl(t('common.cancel'));
 
       const photoId = await context.findId("photos WHERE kind = 'finished'");
       await page.evaluate((id) => window.posybook.services.photoStorage.deletePhoto(id), photoId);

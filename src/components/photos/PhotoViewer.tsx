@@ -78,7 +78,7 @@ function ViewerContent({ initialPhotoId, ...props }: PhotoViewerProps): ReactNod
       className="flex-1 bg-ink"
       style={{ paddingTop: insets.top, paddingBottom: insets.bottom }}
     >
-      <View className="min-h-14 flex-row items-center gap-1 px-2">
+      <View className="min-h-14 flex-row items-center gap-1 px-2 py-2">
         <IconButton
           icon="close"
           color="surface"
@@ -89,7 +89,7 @@ function ViewerContent({ initialPhotoId, ...props }: PhotoViewerProps): ReactNod
           <Text
             role="heading"
             maxFontSizeMultiplier={1.5}
-            className="text-lg font-bold text-surface"
+            className="text-base font-bold text-surface"
           >
             {title}
           </Text>

@@ -60,7 +60,10 @@ export function usePhotoPicker({ ownerKey, onAddPhoto }: PhotoOwner): PhotoPicke
     setBusyKind(kind);
     try {
       const result = await capturePhoto({ source, ownerKey, kind }).unwrap();
-      if (result.status === 'denied') await showDeniedAccess(source);
+      if (result.status === 'denied') {
+        setBusyKind(null);
+        await showDeniedAccess(source);
+      }
       return result.status === 'stored' && (await addPhoto({ photoId: result.photoId, kind }));
     } catch (error) {
       toast.showError(describeError(error as SerializedError));

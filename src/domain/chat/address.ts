@@ -7,6 +7,7 @@ import {
   DESTINATION,
   HOUSE_NUMBER,
   LABEL,
+  NAMED_BUILDING,
   NAMED_PLACE,
   NOT_A_HOUSE_NUMBER,
   NOT_A_STREET,
@@ -33,6 +34,9 @@ import { CORRECTION_TERMS } from './vocabulary';
 
 const CORRECTION = compileTerms(`${CORRECTION_TERMS}, mới`);
 const QUESTION = compileTerms('bao nhiêu, bn, nhiêu, không, ko, how much');
+const REPLY = compileTerms(
+  'ok[a-z]*, dạ, vâng, shop, ơi, địa chỉ, đc, nhà (?:em|mình|chị|anh), yes, hi, thanks, we, i',
+);
 const MAX_LINE_COUNT = 3;
 
 /** Finds the delivery address. `chat` has its phones, prices and clock times masked. */
@@ -57,10 +61,13 @@ function includeBuildingName({ text, key }: ChatText, start: number): number {
   const prefix = getLineBefore(text, start);
   const prefixKey = getLineBefore(key, start);
   const isName =
-    /^\p{Lu}\p{Ll}+(?: \p{Lu}\p{L}+){1,3},? $/u.test(prefix) && !prefixKey.includes(MASK);
-  const isSeparate = prefix.endsWith(', ') || /^\p{Ll}/u.test(text.charAt(start));
-  const isPerson =
-    PERSON.test(prefixKey) || STREET_START.test(prefixKey) || /^(?:giao|ship)/.test(prefixKey);
+    isCapitalizedAt(prefix, 0) &&
+    / \S+ $/.test(prefix) &&
+    !/[|:\d]/.test(prefixKey) &&
+    !ADDRESS_END.test(prefix.toLowerCase());
+  const isSeparate =
+    prefix.endsWith(', ') || /^(?:\p{Lu}\p{L}+ )+\p{Ll}$/u.test(prefix + text.charAt(start));
+  const isPerson = PERSON.test(prefixKey) || STREET_START.test(prefixKey) || REPLY.test(prefixKey);
   return isName && isSeparate && !isPerson ? start - prefix.length : start;
 }
 
@@ -88,6 +95,9 @@ function findStarts(chat: ChatText): number[] {
     }),
     ...findMentions(key, HOUSE_NUMBER, (_match, { start, end }) =>
       isStreet(chat, start, end) ? start : null,
+    ),
+    ...findMentions(text, NAMED_BUILDING, (_match, { start }) =>
+      key[start] === MASK ? null : start,
     ),
     ...findMentions(key, NUMBERED_PLACE, (_match, { start }) =>
       isPlaceTerm(start) && (hasProperName(start) || hasArea(start)) ? start : null,

@@ -61,6 +61,9 @@ export const NAMED_PLACE = compileTerms(
   `${joinTerms(NAMED_PLACE_TERMS)}(?= ), ${BUILDING_TERMS}`,
   'g',
 );
+/** A name such as "Mia Resort". Matched on the text. */
+export const NAMED_BUILDING =
+  /(?<!\p{L})(?!Giao|Ship)(?:\p{Lu}\p{L}{1,15} ){1,3}(?:Resort|Hotel|Tower|Plaza|Building|Hospital|Residences?)\b/gu;
 /** Words that fold to a place term. Matched on the text. */
 export const PLACE_LOOKALIKE =
   /^(?:cần|tặng|đổi|dời|công|cộng|chưa|chúa|dương|trương|thấp|can i)(?!\p{L})/iu;

@@ -31,7 +31,7 @@ const ROLE_LABELS: [Role, RegExp][] = [
   [
     'payment',
     compileTerms(`cọc, deposit, ck, chuyển(?! sang), gửi trước, đưa trước, ứng, còn thiếu, còn nợ,
-      thu hộ, cod, hoàn (?:lại|tiền), đã (?:nhận|trả|thanh toán), paid, transferred, refund,
+      thu hộ, cod, hoàn (?:lại|tiền|cho|chị|anh|bạn), đã (?:nhận|trả|thanh toán), paid, transferred, refund,
       tip, (?<!như )(?:lần|đợt|hôm|năm|tuần) trước, last time, đơn (?:từ|trên), gd`),
   ],
   [
@@ -48,6 +48,7 @@ const ROLE_LABELS: [Role, RegExp][] = [
   ],
 ];
 const ROLE_SUFFIXES: [Role, RegExp][] = [
+  ['total', compilePrefix('(?:in )?total(?! is|:| \\d), tất cả(?! là| \\d), altogether')],
   ['unit_price', compilePrefix(`(?:/ ?1? ?|một |mỗi |1 |per |a )${PRODUCT}, each`)],
   ['payment', compilePrefix('(?:tiền )?cọc(?! \\d| trước \\d), deposit(?! \\d)')],
   ['balance', compilePrefix('còn lại(?! \\d)')],
@@ -74,6 +75,7 @@ const CHOICE = compileTerms('lấy, chốt, chọn, đặt, cho (?:mình|em|ch�
 const CORRECTION = compileTerms(CORRECTION_TERMS);
 const LIST_ITEM = /^(mau|size|loai|option) \w{1,2}:? $/;
 const ADDITION = compileTerms('và, với, and, plus, \\+');
+const MAX_OPTION_COUNT = 10;
 
 /** Returns the agreed total, and nothing for a deposit, a balance or an undecided quote. */
 export function chooseAmount(chat: ChatText, mentions: Mention<number>[]): number | undefined {
@@ -145,10 +147,12 @@ function multiplyUnitPrice({ key }: ChatText, price: Price): number | undefined 
 function choosePrice({ key }: ChatText, candidates: Price[], last: Price): number | undefined {
   const lineStart = last.start - getLineBefore(key, last.start).length;
   const listLabel = LIST_ITEM.exec(last.label)?.[1];
-  const options = candidates.filter(
-    ({ start, label }) =>
-      start >= lineStart || (listLabel !== undefined && label.startsWith(listLabel)),
-  );
+  const options = candidates
+    .slice(-MAX_OPTION_COUNT)
+    .filter(
+      ({ start, label }) =>
+        start >= lineStart || (listLabel !== undefined && label.startsWith(listLabel)),
+    );
   if (options.length === 1 || CORRECTION.test(last.label)) return last.value;
   if (ADDITION.test(last.label)) return options.reduce((sum, { value }) => sum + value, 0);
 

@@ -26,14 +26,15 @@ const CONTEXT_LENGTH = 90;
 const DIGIT_LOOKALIKES: Record<string, string> = { o: '0', i: '1', l: '1', s: '5', b: '8' };
 const MISREAD_DIGITS = new RegExp(
   [
-    /(?<=\d)[OoIl]{1,6}(?=[kKđdhg]?(?!\p{L})|h[\dOo])/u,
-    /(?<!\p{L})[OoIl]{1,3}(?=\d)/u,
-    /(?<=\p{Ll})O(?=\d\d)/u,
-    /(?<=\d[.,])[Oo]{3}/u,
-    /(?<=\d)[SB](?=\d)|(?<=\d\d)S(?!\p{L})|(?<=\d{3}[ .])[SB](?=\d\d)/u,
-  ]
-    .map((pattern) => pattern.source)
-    .join('|'),
+    // After a digit: "25Ok", "1Oh3O".
+    String.raw`(?<=\d)[OoIl]{1,6}(?=[kKđdhg]?(?!\p{L})|h[\dOo])`,
+    // Before a digit: "O903", "sdtO903".
+    String.raw`(?<!\p{L})[OoIl]{1,3}(?=\d)|(?<=\p{Ll})O(?=\d\d)`,
+    // A whole group: "200.OOO".
+    String.raw`(?<=[\dOo][.,])[Oo]{3}`,
+    // S and B only among other digits, since "B12" is a block.
+    String.raw`(?<=\d)[SB](?=\d)|(?<=\d\d)S(?!\p{L})|(?<=\d{3}[ .])[SB](?=\d\d)`,
+  ].join('|'),
   'gu',
 );
 
@@ -53,7 +54,10 @@ function foldCharacter(character: string): string {
   return foldedCharacter.length === 1 ? foldedCharacter : ' ';
 }
 
-/** Returns a regex group for comma-separated `terms`. Each is a regex source and is folded. */
+/**
+ * Returns a regex group for `terms`, which a comma and a space separate. Each is a regex source.
+ * Folding lowers its case, so it cannot use escapes such as `\D`.
+ */
 export function joinTerms(terms: string): string {
   return `(?:${foldText(terms).split(', ').join('|')})`;
 }

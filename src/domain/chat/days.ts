@@ -20,6 +20,7 @@ export interface DayReference {
 }
 
 const DAYS_PER_WEEK = 7;
+const MAX_DAYS_AHEAD = 300;
 const MONTH_KEYS = 'jan feb mar apr may jun jul aug sep oct nov dec'.split(' ');
 /** Monday first. */
 const WEEKDAY_PATTERNS = [
@@ -48,15 +49,18 @@ const OCCASIONS: [RegExp, number, number][] = [
   [compileTerms('christmas eve, đêm (?:noel|giáng sinh)', 'g'), 24, 12],
 ];
 const MONTH = joinTerms(MONTH_TERMS);
+const DAY = String.raw`(?<day>\d\d?)`;
+const MONTH_NUMBER = String.raw`(?<month>\d\d?)`;
 const DATE_PATTERNS = [
-  /(?<![\d/a-z.-])(?<day>\d\d?) ?\/ ?(?<month>\d\d?)(?:\/(?<year>\d{4}|\d\d))?(?![\d/a-z])/g,
-  /(?<=(?:ngay|giao|ship|lay|sang|trua|chieu|toi|date|\|):? )(?<day>\d\d?)[.-](?<month>\d\d?)(?![\d.-]| ?(?:bong|bo|canh)\b)/g,
-  /(?<![\d.-])(?<day>\d\d?)[.-](?<month>\d\d?)[.-](?<year>20\d\d)(?!\d)/g,
-  /(?<!\d)(?<year>20\d\d)-(?<month>\d\d)-(?<day>\d\d)(?!\d)/g,
-  /(?<!\d)(?<day>\d\d?) (?:thang|thg) (?<month>\d\d?)(?!\d)/g,
-  new RegExp(String.raw`(?<!\d)(?<day>\d\d?)(?:st|nd|rd|th)?(?: of)? (?<month>${MONTH})\b`, 'g'),
-  new RegExp(String.raw`\b(?<month>${MONTH})\.? (?<day>\d\d?)(?:st|nd|rd|th)?\b`, 'g'),
-];
+  String.raw`(?<![\d/a-z.-])${DAY} ?/ ?${MONTH_NUMBER}(?:/(?<year>\d{4}|\d\d))?(?![\d/a-z])`,
+  // Without a year, "26.11" and "26-11" are dates only after a cue.
+  String.raw`(?<=(?:ngay|giao|ship|lay|sang|trua|chieu|toi|date|\|):? )${DAY}[.-]${MONTH_NUMBER}(?![\d.-]| ?(?:bong|bo|canh)\b)`,
+  String.raw`(?<![\d.-])${DAY}[.-]${MONTH_NUMBER}[.-](?<year>20\d\d)(?!\d)`,
+  String.raw`(?<!\d)(?<year>20\d\d)-${MONTH_NUMBER}-${DAY}(?!\d)`,
+  String.raw`(?<!\d)${DAY} (?:thang|thg) ${MONTH_NUMBER}(?!\d)`,
+  String.raw`(?<!\d)${DAY}(?:st|nd|rd|th)?(?: of)? (?<month>${MONTH})\b`,
+  String.raw`\b(?<month>${MONTH})\.? ${DAY}(?:st|nd|rd|th)?\b`,
+].map((source) => new RegExp(source, 'g'));
 const DAY_OF_MONTH =
   /\b(?:ngay (\d\d?)(?![\d/.-]| ?\/| (?:thang|thg) \d)|the (\d\d?)(?:st|nd|rd|th)\b(?! floor)|(\d\d?) (?:tay|thang (?:nay|sau|toi))\b)/g;
 const NEXT_WEEK = /^.{0,12}\b(?:tuan (?:sau|toi)|next week)\b/;
@@ -83,7 +87,9 @@ function resolveDate(sentDay: number, day: number, month: number, year?: number)
     .map((candidate) => new Date(candidate, month - 1, day))
     .find((candidate) => candidate.getTime() >= sentDay);
   if (date?.getDate() !== day || date.getMonth() !== month - 1) return null;
-  return year !== undefined || date.getTime() < getDayStart(sentDay, 300) ? date.getTime() : null;
+  return year !== undefined || date.getTime() < getDayStart(sentDay, MAX_DAYS_AHEAD)
+    ? date.getTime()
+    : null;
 }
 
 function findDates({ key }: ChatText): Mention<DayReference>[] {

@@ -59,8 +59,7 @@ function isMoneyUnit({ text, key }: ChatText, span: Span, unit: string, suffix: 
   ) {
     return false;
   }
-  const isStreetName =
-    /^ba /.test(key.slice(span.start, span.end)) && /\d $/.test(getLineBefore(key, span.start));
+  const isStreetName = /^\p{L}/u.test(writtenText) && /\d $/.test(getLineBefore(key, span.start));
   if (isStreetName || /^bà/i.test(writtenText)) return false;
   if (COUNTED_NOUN.test(getLineAfter(key, span.end)) && /^tram/.test(unit)) return false;
   if (unit === 'ng') return Number.parseInt(writtenText, 10) >= 100;
