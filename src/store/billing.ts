@@ -43,14 +43,14 @@ export async function refreshEntitlement({ database, services }: AppContext): Pr
 /** Refreshes at launch, on each return to the foreground and after each change in the store. */
 export function startEntitlementUpdates(context: AppContext): Unsubscribe {
   const { appStateMonitor, billing } = context.services;
-  function refresh(): void {
+  function requestRefresh(): void {
     // A failed write leaves the stored entitlement as it was, and the next refresh repeats it.
     refreshEntitlement(context).catch(() => undefined);
   }
-  refresh();
-  const stopBillingUpdates = billing.subscribe(refresh);
+  requestRefresh();
+  const stopBillingUpdates = billing.subscribe(requestRefresh);
   const stopAppStateUpdates = appStateMonitor.subscribe((state) => {
-    if (state === 'active') refresh();
+    if (state === 'active') requestRefresh();
   });
   return () => {
     stopBillingUpdates();

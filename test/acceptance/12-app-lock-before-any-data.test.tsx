@@ -1,5 +1,6 @@
 import { screen, waitFor } from '@testing-library/react-native';
 
+import { readIsAppLockOn } from '../../src/db/appLock';
 import { setSwitch, tapControl } from '../helpers/gestures';
 import { launchApp, relaunchApp, type TestApp } from '../helpers/launchApp';
 import { enableAppLock, grantPro } from '../helpers/pro';
@@ -21,7 +22,7 @@ test('with Pro and app lock on, a relaunch asks for biometrics before any data i
   const { biometricAuthenticator } = firstLaunch.services;
   await tapControl('Settings');
   await setSwitch('App lock', true);
-  await screen.findByRole('switch', { name: 'App lock', checked: true });
+  await waitFor(async () => expect(await firstLaunch.database.read(readIsAppLockOn)).toBe(true));
 
   biometricAuthenticator.result = null;
   await expectPromptWithoutData(await relaunchApp(firstLaunch), 2);

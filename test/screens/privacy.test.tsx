@@ -1,7 +1,7 @@
 import { screen, waitFor } from '@testing-library/react-native';
 
 import { telemetryBatchSchema } from '../../src/api/telemetry/telemetry.types';
-import { readTelemetryQueue } from '../../src/db/telemetry';
+import { readIsAnalyticsOn, readTelemetryQueue } from '../../src/db/telemetry';
 import { setSwitch, tapControl } from '../helpers/gestures';
 import { launchApp, type TestApp } from '../helpers/launchApp';
 import { openScreen } from '../helpers/navigation';
@@ -42,10 +42,10 @@ async function launchWithServer() {
   return { app, requests };
 }
 
-async function turnAnalyticsOn(): Promise<void> {
+async function turnAnalyticsOn({ database }: TestApp): Promise<void> {
   await openScreen('Settings');
   await setSwitch('Anonymous analytics', true);
-  await screen.findByRole('switch', { name: 'Anonymous analytics', checked: true });
+  await waitFor(async () => expect(await database.read(readIsAnalyticsOn)).toBe(true));
   await tapControl('Back');
 }
 
@@ -86,7 +86,7 @@ function reopenApp({ services }: TestApp): void {
 
 test('telemetry carries counts and crashes, and no marker', async () => {
   const { app, requests } = await launchWithServer();
-  await turnAnalyticsOn();
+  await turnAnalyticsOn(app);
   await runOwnerDay(app);
   await causeRenderError(app);
   app.services.crashMonitor.throwUncaught(new RangeError(MARKER_MESSAGE));
@@ -120,7 +120,7 @@ test('with default settings, a full day makes no request', async () => {
 
 test('a batch that failed is sent at the next opening', async () => {
   const { app, requests } = await launchWithServer();
-  await turnAnalyticsOn();
+  await turnAnalyticsOn(app);
   app.services.networkMonitor.setOnline(false);
   reopenApp(app);
   await waitFor(() => expect(app.services.serverConnection.requests).toHaveLength(1));
