@@ -3,7 +3,7 @@ import type { Scene } from '../scene';
 export const scenes: Scene[] = [
   {
     shop: 'normalDay',
-    async run({ t, captureScreen, openScreen, scrollToText, tapControl, waitForText }) {
+    async run({ t, page, captureScreen, openScreen, scrollToText, tapControl, waitForText }) {
       await openScreen('Tabs', { screen: 'Stats' });
       await tapControl(t('stats.previous.month'));
       await waitForText(t('stats.revenueChart.day'));
@@ -15,6 +15,12 @@ export const scenes: Scene[] = [
 
       await tapControl(t('stats.unit.week'));
       await tapControl(t('stats.previous.week'));
+      // The comparison with 4–10 October shows once the week has loaded.
+      await waitForText(/– 10/);
+      // The position lies on Monday's bar, which is not the highest.
+      await page
+        .getByRole('img', { name: t('stats.revenueChart.day') })
+        .click({ position: { x: 60, y: 135 } });
       await captureScreen('week');
       await tapControl(t('stats.unit.quarter'));
       await tapControl(t('stats.previous.quarter'));

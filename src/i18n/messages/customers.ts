@@ -12,7 +12,7 @@ export const customers = defineMessages({
     noMatchMessage: 'Try the start of any word in the name, or the first digits of the phone.',
     detailTitle: 'Customer',
     noPhone: 'No phone number',
-    since: 'Customer since {{date}}',
+    since: 'Since {{date}}',
     lifetimeSpend: 'Lifetime spend',
     orders: 'Orders',
     outstanding: 'Outstanding balance',
@@ -35,7 +35,7 @@ export const customers = defineMessages({
     mergeEmptyMessage: 'There is no one to merge with yet.',
     mergeConfirmTitle: 'Merge into {{target}}?',
     mergeConfirmMessage:
-      'All orders, debts and notes of {{source}} move to {{target}}, and {{source}} leaves your customer list. This can’t be undone.',
+      '{{source}} leaves your customer list. Their orders, debts and note move to {{target}}. This can’t be undone.',
     mergePhoneLost: 'The number {{phone}} won’t be kept.',
     mergeConfirm: 'Merge',
     merged: 'Merged into {{name}}',
@@ -79,7 +79,7 @@ export const customers = defineMessages({
     mergeEmptyMessage: 'Tiệm chưa có khách khác để gộp.',
     mergeConfirmTitle: 'Gộp vào {{target}}?',
     mergeConfirmMessage:
-      'Toàn bộ đơn, tiền nợ và ghi chú của {{source}} sẽ chuyển sang {{target}}, và {{source}} không còn trong danh sách khách. Không thể hoàn tác.',
+      '{{source}} sẽ không còn trong danh sách khách. Toàn bộ đơn, tiền nợ và ghi chú chuyển sang {{target}}. Không thể hoàn tác.',
     mergePhoneLost: 'Số {{phone}} sẽ không được giữ lại.',
     mergeConfirm: 'Gộp',
     merged: 'Đã gộp vào {{name}}',

@@ -36,7 +36,10 @@ function TargetPicker({ source }: { source: Customer }): ReactNode {
 
   function confirmMerge(target: CustomerSummary): Promise<boolean> {
     const sentences: string[] = [
-      t('customers.mergeConfirmMessage', { source: source.name, target: target.name }),
+      t('customers.mergeConfirmMessage', {
+        source: describeCustomer(source),
+        target: describeCustomer(target),
+      }),
     ];
     const discardedPhone = findDiscardedPhone(source, target);
     if (discardedPhone)
@@ -88,4 +91,9 @@ function TargetPicker({ source }: { source: Customer }): ReactNode {
       />
     </Screen>
   );
+}
+
+/** Adds the phone, since duplicates often have the same name. */
+function describeCustomer({ name, phone }: Pick<Customer, 'name' | 'phone'>): string {
+  return phone ? `${name} (${formatPhone(phone)})` : name;
 }

@@ -32,7 +32,7 @@ export function ShoppingListScreen(): ReactNode {
   const [shoppingWindow, setShoppingWindow] = useState<ShoppingWindow>('today');
   const range = getShoppingRange(shoppingWindow, useTodayStart());
   const query = useGetShoppingListQuery(range, useSkipWhenHidden());
-  const list = query.data;
+  const list = query.isError ? undefined : query.data;
   const subtitle = [formatDayRange(range, formatters)];
   if (list) subtitle.push(t('common.orderCount', { count: list.orderCount }));
 

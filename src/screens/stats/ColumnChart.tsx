@@ -5,7 +5,8 @@ import { G, Rect, Text as SvgText } from 'react-native-svg';
 
 import { colors } from '../../theme/colors';
 import { ChartCard } from './ChartCard';
-import { CHART_THEME, useChartLayout } from './chartStyle';
+import { CARD_CONTENT_INSET, CHART_PADDING, CHART_THEME } from './chartStyle';
+import { useMeasuredWidth } from './useMeasuredWidth';
 
 export type Column = {
   value: number;
@@ -24,7 +25,7 @@ interface ColumnChartProps {
 
 /** The caption describes the highlighted column: the highest one, until another is tapped. */
 export function ColumnChart({ title, columns, formatAxisValue }: ColumnChartProps): ReactNode {
-  const { width, ...margins } = useChartLayout();
+  const [plotWidth, measureWidth] = useMeasuredWidth(CARD_CONTENT_INSET);
   const values = columns.map((column) => column.value);
   const [tappedIndex, setTappedIndex] = useState<number | null>(null);
   const highlightedIndex = tappedIndex ?? values.indexOf(Math.max(...values));
@@ -57,27 +58,29 @@ export function ColumnChart({ title, columns, formatAxisValue }: ColumnChartProp
 
   return (
     <ChartCard title={title} caption={columns[highlightedIndex]?.description}>
-      <View className="-mb-3 -mt-2" style={margins}>
-        <BarChart
-          data={columns.map(({ value }, index) => ({ index, value }))}
-          xKey="index"
-          yKey="value"
-          width={width}
-          height={hasAxis ? 180 : 140}
-          theme={CHART_THEME}
-          yDomain={{ includeZero: true, nice: hasAxis }}
-          yTickCount={4}
-          barRadius={6}
-          barWidthRatio={0.9}
-          showYAxisLabels={hasAxis}
-          showHorizontalGridLines={hasAxis}
-          formatXLabel={(_value, index) => columns[index]?.axisLabel ?? ''}
-          formatYLabel={formatAxisValue ?? (() => '')}
-          renderBar={renderBar}
-          selectionAnimation={false}
-          interaction={{ mode: 'tap', onSelect: ({ dataIndex }) => setTappedIndex(dataIndex) }}
-          accessibilityLabel={[title, ...descriptions].join('. ')}
-        />
+      <View className="-mb-3 -mt-2" onLayout={measureWidth}>
+        <View style={{ marginLeft: -CHART_PADDING.left }}>
+          <BarChart
+            data={columns.map(({ value }, index) => ({ index, value }))}
+            xKey="index"
+            yKey="value"
+            width={plotWidth + CHART_PADDING.left + CHART_PADDING.right}
+            height={hasAxis ? 180 : 140}
+            theme={CHART_THEME}
+            yDomain={{ includeZero: true, nice: hasAxis }}
+            yTickCount={4}
+            barRadius={6}
+            barWidthRatio={0.9}
+            showYAxisLabels={hasAxis}
+            showHorizontalGridLines={hasAxis}
+            formatXLabel={(_value, index) => columns[index]?.axisLabel ?? ''}
+            formatYLabel={formatAxisValue ?? (() => '')}
+            renderBar={renderBar}
+            selectionAnimation={false}
+            interaction={{ mode: 'tap', onSelect: ({ dataIndex }) => setTappedIndex(dataIndex) }}
+            accessibilityLabel={[title, ...descriptions].join('. ')}
+          />
+        </View>
       </View>
     </ChartCard>
   );

@@ -4,7 +4,8 @@ import { BarChart } from 'react-native-chart-kit/v2';
 
 import { colors } from '../../theme/colors';
 import { ChartCard } from './ChartCard';
-import { CHART_PADDING, CHART_THEME, useChartLayout } from './chartStyle';
+import { CARD_CONTENT_INSET, CHART_PADDING, CHART_THEME } from './chartStyle';
+import { useMeasuredWidth } from './useMeasuredWidth';
 
 export interface RankingItem {
   label: string;
@@ -19,7 +20,7 @@ const BAR_THEME = { ...CHART_THEME, plotBackground: colors.fill };
 
 /** Each item has a chart of its own, so its label is real text that wraps and scales. */
 export function RankingChart({ title, items }: { title: string; items: RankingItem[] }): ReactNode {
-  const { width, marginLeft } = useChartLayout();
+  const [plotWidth, measureWidth] = useMeasuredWidth(CARD_CONTENT_INSET);
   const highestValue = Math.max(1, ...items.map((item) => item.value));
   return (
     <ChartCard title={title}>
@@ -37,16 +38,24 @@ export function RankingChart({ title, items }: { title: string; items: RankingIt
             </Text>
             <Text className="text-sm font-bold text-ink">{valueText}</Text>
           </View>
-          <View aria-hidden className="overflow-hidden rounded-full" style={{ height: BAR_HEIGHT }}>
+          <View
+            aria-hidden
+            onLayout={measureWidth}
+            className="overflow-hidden rounded-full"
+            style={{ height: BAR_HEIGHT }}
+          >
             <View
-              style={{ marginLeft, marginTop: -CHART_PADDING.top - (PLOT_HEIGHT - BAR_HEIGHT) / 2 }}
+              style={{
+                marginLeft: -CHART_PADDING.left,
+                marginTop: -CHART_PADDING.top - (PLOT_HEIGHT - BAR_HEIGHT) / 2,
+              }}
             >
               <BarChart
                 data={[{ label: '', value: Math.max(0, value) }]}
                 xKey="label"
                 yKey="value"
                 orientation="horizontal"
-                width={width}
+                width={plotWidth + CHART_PADDING.left + CHART_PADDING.right}
                 height={CHART_PADDING.top + PLOT_HEIGHT + CHART_PADDING.bottom}
                 theme={BAR_THEME}
                 yDomain={[0, highestValue]}

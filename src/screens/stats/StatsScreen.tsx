@@ -75,13 +75,20 @@ export function StatsScreen(): ReactNode {
 function StatsContent({ stats }: { stats: Stats }): ReactNode {
   const { t } = useTranslation();
   const formatters = useFormatters();
-  const { period } = stats;
+  const { period, totals, previousTotals } = stats;
+  const isCompared = [totals, previousTotals].some(
+    (periodTotals) => periodTotals.orderCount > 0 || periodTotals.collected !== 0,
+  );
   return (
     <View className="grow gap-3">
       <TotalCards stats={stats} />
-      <Text className="text-center text-xs text-muted">
-        {t('stats.comparedWith', { period: formatPeriod(shiftPeriod(period, -1), t, formatters) })}
-      </Text>
+      {isCompared && (
+        <Text className="text-center text-xs text-muted">
+          {t('stats.comparedWith', {
+            period: formatPeriod(shiftPeriod(period, -1), t, formatters),
+          })}
+        </Text>
+      )}
       {/* The key clears the tapped columns when the period changes. */}
       <StatsCharts key={`${period.unit}:${period.start}`} stats={stats} />
     </View>

@@ -1,7 +1,6 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Text, useWindowDimensions, View } from 'react-native';
-import { useSafeAreaFrame } from 'react-native-safe-area-context';
 
 import { Card } from '../../components/Card';
 import { Icon, type IconName } from '../../components/Icon';
@@ -9,7 +8,9 @@ import { IconBadge, type BadgeTone } from '../../components/IconBadge';
 import { formatCount } from '../../domain/money';
 import { computePercentChange, type Stats } from '../../domain/stats';
 import { useFormatters } from '../../hooks/useFormatters';
+import type { Formatters } from '../../i18n/formatters';
 import { colors } from '../../theme/colors';
+import { useMeasuredWidth } from './useMeasuredWidth';
 
 interface Total {
   label: string;
@@ -17,20 +18,22 @@ interface Total {
   tone: BadgeTone;
   value: number;
   previousValue: number;
-  formatValue: (value: number) => string;
+  isMoney: boolean;
   /** True for a figure whose increase is bad news. */
   isLiability?: boolean;
 }
 
 const MAX_FONT_SCALE = 1.4;
 /** An average character of a bold 18 pt amount. */
-const CHARACTER_WIDTH = 9.6;
-/** The screen's padding, the gap, and both cards' borders and padding. */
-const TWO_COLUMN_SPACING = 32 + 12 + 4 * 13;
+const CHARACTER_WIDTH = 10.3;
+const SCREEN_PADDING = 16;
+/** The gap, and both cards' borders and padding. */
+const TWO_COLUMN_SPACING = 12 + 4 * 13;
 
 export function TotalCards({ stats: { totals, previousTotals } }: { stats: Stats }): ReactNode {
   const { t } = useTranslation();
-  const { formatMoney, language } = useFormatters();
+  const formatters = useFormatters();
+  const [rowWidth, measureWidth] = useMeasuredWidth(SCREEN_PADDING);
   const cards: Total[] = [
     {
       label: t('stats.revenue'),
@@ -38,7 +41,7 @@ export function TotalCards({ stats: { totals, previousTotals } }: { stats: Stats
       tone: 'accent',
       value: totals.revenue,
       previousValue: previousTotals.revenue,
-      formatValue: formatMoney,
+      isMoney: true,
     },
     {
       label: t('stats.orders'),
@@ -46,7 +49,7 @@ export function TotalCards({ stats: { totals, previousTotals } }: { stats: Stats
       tone: 'approval',
       value: totals.orderCount,
       previousValue: previousTotals.orderCount,
-      formatValue: (count) => formatCount(count, language),
+      isMoney: false,
     },
     {
       label: t('stats.collected'),
@@ -54,7 +57,7 @@ export function TotalCards({ stats: { totals, previousTotals } }: { stats: Stats
       tone: 'paid',
       value: totals.collected,
       previousValue: previousTotals.collected,
-      formatValue: formatMoney,
+      isMoney: true,
     },
     {
       label: t('stats.outstanding'),
@@ -62,18 +65,20 @@ export function TotalCards({ stats: { totals, previousTotals } }: { stats: Stats
       tone: 'due',
       value: totals.outstanding,
       previousValue: previousTotals.outstanding,
-      formatValue: formatMoney,
+      isMoney: true,
       isLiability: true,
     },
   ];
   // An amount is never cut off or wrapped: the cards stack when the longest one does not fit.
   const fontScale = Math.min(useWindowDimensions().fontScale, MAX_FONT_SCALE);
-  const maxLength = Math.max(...cards.map((card) => card.formatValue(card.value).length));
-  const columnWidth = (useSafeAreaFrame().width - TWO_COLUMN_SPACING) / 2;
+  const maxLength = Math.max(
+    ...cards.map((card) => formatValue(card, card.value, formatters).length),
+  );
+  const columnWidth = (rowWidth - TWO_COLUMN_SPACING) / 2;
   const isStacked = maxLength * CHARACTER_WIDTH * fontScale > columnWidth;
 
   return (
-    <View className="flex-row flex-wrap gap-3">
+    <View className="flex-row flex-wrap gap-3" onLayout={measureWidth}>
       {cards.map((card) => (
         <View key={card.label} className={isStacked ? 'w-full' : 'grow basis-2/5'}>
           <TotalCard total={card} isWide={isStacked} />
@@ -85,8 +90,9 @@ export function TotalCards({ stats: { totals, previousTotals } }: { stats: Stats
 
 function TotalCard({ total, isWide }: { total: Total; isWide: boolean }): ReactNode {
   const { t } = useTranslation();
-  const valueText = total.formatValue(total.value);
-  const previous = total.formatValue(total.previousValue);
+  const formatters = useFormatters();
+  const valueText = formatValue(total, total.value, formatters);
+  const previous = formatValue(total, total.previousValue, formatters);
   const percent = computePercentChange(total.value, total.previousValue);
   const comparison = percent
     ? t(percent > 0 ? 'stats.increase' : 'stats.decrease', { percent: Math.abs(percent), previous })
@@ -110,7 +116,7 @@ function TotalCard({ total, isWide }: { total: Total; isWide: boolean }): ReactN
         <View className="flex-row items-center justify-between gap-3">
           <IconBadge icon={total.icon} tone={total.tone} />
           {isWide && figure}
-          {percent !== null && <PercentChange percent={percent} isLiability={total.isLiability} />}
+          <ChangeLabel total={total} />
         </View>
         {!isWide && figure}
       </View>
@@ -118,29 +124,36 @@ function TotalCard({ total, isWide }: { total: Total; isWide: boolean }): ReactN
   );
 }
 
-function PercentChange({
-  percent,
-  isLiability = false,
-}: {
-  percent: number;
-  isLiability?: boolean;
-}): ReactNode {
-  const { language } = useFormatters();
-  const isFavorable = isLiability ? percent < 0 : percent > 0;
+/** Shows the percentage, or the difference itself when the previous value is no base for one. */
+function ChangeLabel({ total }: { total: Total }): ReactNode {
+  const { formatCompactMoney, language } = useFormatters();
+  const { value, previousValue, isMoney, isLiability } = total;
+  const difference = value - previousValue;
+  const percent = computePercentChange(value, previousValue);
+  if (percent === null && difference === 0) return null;
+
+  const differenceText = isMoney
+    ? formatCompactMoney(Math.abs(difference))
+    : formatCount(Math.abs(difference), language);
+  const isFavorable = isLiability ? difference < 0 : difference > 0;
   // Red is kept for late and destructive.
   const color = isFavorable ? 'paid' : 'ink-soft';
   return (
     <View className="flex-row items-center gap-0.5">
-      {percent !== 0 && (
-        <Icon name={percent > 0 ? 'caret-up' : 'caret-down'} size={14} color={color} />
+      {difference !== 0 && (
+        <Icon name={difference > 0 ? 'caret-up' : 'caret-down'} size={14} color={color} />
       )}
       <Text
         maxFontSizeMultiplier={1.3}
         className="text-xs font-bold"
         style={{ color: colors[color] }}
       >
-        {formatCount(Math.abs(percent), language)}%
+        {percent === null ? differenceText : `${formatCount(Math.abs(percent), language)}%`}
       </Text>
     </View>
   );
+}
+
+function formatValue({ isMoney }: Total, value: number, formatters: Formatters): string {
+  return isMoney ? formatters.formatMoney(value) : formatCount(value, formatters.language);
 }

@@ -1,10 +1,9 @@
 import type { CartesianChartTheme } from 'react-native-chart-kit/v2';
-import { useSafeAreaFrame } from 'react-native-safe-area-context';
 
 import { colors } from '../../theme/colors';
 
 /** The screen's padding, and the card's border and padding. */
-const CARD_CONTENT_INSET = 16 + 1 + 16;
+export const CARD_CONTENT_INSET = 16 + 1 + 16;
 
 /** The space that a bar chart leaves around its plot when the y axis has no labels. */
 export const CHART_PADDING = { top: 18, right: 14, bottom: 34, left: 10 };
@@ -18,10 +17,3 @@ export const CHART_THEME: CartesianChartTheme = {
   series: [colors.accent],
   typography: { axisLabelSize: 11 },
 };
-
-/** Returns the `width` of a chart whose plot fills a card, and the margins that align it there. */
-export function useChartLayout(): { width: number; marginLeft: number; marginRight: number } {
-  const contentWidth = useSafeAreaFrame().width - 2 * CARD_CONTENT_INSET;
-  const { left, right } = CHART_PADDING;
-  return { width: contentWidth + left + right, marginLeft: -left, marginRight: -right };
-}
