@@ -1,0 +1,47 @@
+import type { Server } from 'node:http';
+import type { AddressInfo } from 'node:net';
+
+import { startDriveServer } from '../../dev/icloud/driveServer';
+import type { Preview } from '../../dev/screenshots/preview';
+import { openTestPreview } from './helpers/openTestPreview';
+
+let server: Server;
+
+beforeAll(async () => {
+  server = await startDriveServer(0);
+});
+
+afterAll(() => {
+  server.close();
+  server.closeAllConnections();
+});
+
+async function connectToDrive({ page }: Preview): Promise<void> {
+  const url = `http://127.0.0.1:${(server.address() as AddressInfo).port}`;
+  await page.evaluate((value) => {
+    window.posybook.services.cloudStorage.setServerUrl(value);
+    window.posybook.services.billing.setPlan('yearly');
+  }, url);
+}
+
+async function countOrders({ page }: Preview): Promise<unknown> {
+  return page.evaluate(() => window.posybook.queryRows('SELECT count(*) AS count FROM orders'));
+}
+
+test('a second browser adopts the shop that the first one syncs', async () => {
+  const first = await openTestPreview({ shop: 'normalDay' });
+  await connectToDrive(first);
+  await first.openScreen('CloudSync');
+  await first.tapControl('Sync with iCloud');
+  await first.waitForText('Up to date');
+
+  const second = await openTestPreview({ shop: 'freshInstall' });
+  await connectToDrive(second);
+  await second.tapControl('Open this shop');
+  await second.waitForText(second.t('today.toDeliver'));
+  await second.openScreen('CloudSync');
+  await second.waitForText('Up to date');
+
+  expect(await countOrders(second)).toEqual(await countOrders(first));
+  expect([...first.errors, ...second.errors]).toEqual([]);
+}, 300_000);
