@@ -27,6 +27,8 @@ const REGIONS_BY_CURRENCY: Record<string, string> = {
 };
 const MIN_DIGIT_COUNT = 8;
 const MAX_DIGIT_COUNT = 15;
+/** A cheap filter before the numbering plan, which is slow to consult. */
+const PREFIXED_NUMBER = /^(?:(?:00)?840?|0)(?:[35789]\d{8}|[12]\d{9})$/;
 const GROUP_SEPARATOR = /^[ .()_*-]{0,3}\n?\(?$/;
 
 const PHONE_TERMS = `
@@ -110,7 +112,7 @@ function readNumber(
     end = group.end;
     if (digits.length > MAX_DIGIT_COUNT) break;
     if (digits.length < MIN_DIGIT_COUNT || !canEndNumber(chat, end, separator)) continue;
-    if (region === 'VN' && !hasVietnamesePrefix(digits, getLineBefore(chat.key, start))) continue;
+    if (region === 'VN' && !hasVietnameseShape(digits, getLineBefore(chat.key, start))) continue;
     const result = normalizePhone(digits, region);
     if ('phone' in result && !result.warning) return { start, end, value: result.phone };
   }
@@ -125,8 +127,8 @@ function canEndNumber({ text, key }: ChatText, end: number, lastSeparator: strin
 }
 
 /** Nine digits without the leading zero count only after a label. */
-function hasVietnamesePrefix(digits: string, lineBefore: string): boolean {
-  if (/^(?:\+|0084|0[1-9]\d{8}|84\d{9})/.test(digits)) return true;
+function hasVietnameseShape(digits: string, lineBefore: string): boolean {
+  if (digits.startsWith('+') || PREFIXED_NUMBER.test(digits)) return true;
   return /^[35789]\d{8}$/.test(digits) && !digits.endsWith('000') && isLabelled(lineBefore);
 }
 
