@@ -93,7 +93,7 @@ test('a permission change made offline is reported and the switch returns', asyn
 test('an order that is assigned offline is sent after reconnecting', async () => {
   const { owner, staff } = await launchOwnerApp(joinShop);
   owner.services.networkMonitor.setOnline(false);
-  await tapControl('Nguyễn Thu Hà');
+  await openScreen('OrderDetail', { orderId: ORDER_ID });
   await tapControl('Assign to staff');
   await tapControl('Linh');
   await screen.findByText('Waiting to send');

@@ -17,8 +17,8 @@ export function JobContactCard({ job: { details, isCancelled } }: { job: BoardJo
   const { customerName, customerPhone, amountToCollect } = details;
   return (
     <Card className="gap-3">
-      <View className="flex-row items-center gap-3">
-        <Avatar name={customerName} />
+      <View className="flex-row items-center gap-2">
+        <Avatar name={customerName} size={36} />
         <View className="flex-1">
           <Text className="text-base font-bold text-ink">{customerName}</Text>
           <Text selectable className="text-sm text-muted">

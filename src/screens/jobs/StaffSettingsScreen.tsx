@@ -3,13 +3,13 @@ import { useTranslation } from 'react-i18next';
 import { Text, View } from 'react-native';
 
 import { Avatar } from '../../components/Avatar';
-import { Card } from '../../components/Card';
 import { ContactButtons } from '../../components/ContactButtons';
 import { ROW_CLASS_NAME, RowContent } from '../../components/ListRow';
 import { RowGroup } from '../../components/RowGroup';
 import { Screen } from '../../components/Screen';
 import { Section } from '../../components/Section';
 import { StackHeader } from '../../components/StackHeader';
+import { formatPhone } from '../../domain/phone';
 import { useGetJobBoardQuery } from '../../store/jobs';
 import { useGetStaffSessionQuery } from '../../store/staffAccount';
 import type { JobBoard } from '../../sync/staff/jobBoard';
@@ -45,14 +45,19 @@ function MembershipSections({ board: { member, shop } }: { board: JobBoard }): R
   const { t } = useTranslation();
   return (
     <>
-      <Card className="flex-row items-center gap-3.5">
-        <Avatar name={member.displayName} size={56} />
-        <View className="flex-1">
-          <Text className="text-lg font-bold text-ink">{member.displayName}</Text>
-          <Text className="text-sm text-muted">{shop.name}</Text>
+      <RowGroup>
+        <View className={ROW_CLASS_NAME}>
+          <Avatar name={member.displayName} size={56} />
+          <Text className="flex-1 text-lg font-bold text-ink">{member.displayName}</Text>
         </View>
-        {shop.phone && <ContactButtons name={shop.name} phone={shop.phone} />}
-      </Card>
+        <View className={ROW_CLASS_NAME}>
+          <RowContent
+            title={shop.name}
+            subtitle={shop.phone ? formatPhone(shop.phone) : undefined}
+          />
+          {shop.phone && <ContactButtons name={shop.name} phone={shop.phone} />}
+        </View>
+      </RowGroup>
       <Section title={t('staff.account.permissions')}>
         <RowGroup>
           {PERMISSIONS.map(({ name, icon }) => (

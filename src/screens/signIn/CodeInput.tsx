@@ -42,7 +42,7 @@ export function CodeInput({ label, value, hasError, onChange }: CodeInputProps):
         value={value}
         onChangeText={(text) => onChange(text.replace(/\D/g, '').slice(0, SIGN_IN_CODE_LENGTH))}
         className="absolute inset-0"
-        style={{ opacity: HIDDEN_INPUT_OPACITY }}
+        style={{ opacity: HIDDEN_INPUT_OPACITY, color: 'transparent' }}
       />
     </View>
   );

@@ -30,12 +30,13 @@ export function AssigneeSection({ order }: { order: Order }): ReactNode {
   function renderAssignee(): ReactNode {
     const name = member?.displayName || t('staff.assign.unknownMember');
     const state = member?.active === false ? 'formerMember' : publicationState;
+    const isStateShown = isOpen || state === 'pending';
     const content = (
       <>
         <Avatar name={name} size={36} />
         <RowContent
           title={name}
-          subtitle={isOpen && state ? t(`staff.assign.${state}`) : undefined}
+          subtitle={isStateShown && state ? t(`staff.assign.${state}`) : undefined}
         />
       </>
     );

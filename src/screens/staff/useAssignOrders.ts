@@ -37,7 +37,7 @@ export function useAssignOrders(): AssignOrders {
       return false;
     }
     const assignee = await dialog.askChoice({
-      title: t('staff.assign.title', { count: orderIds.length }),
+      title: t(orderIds.length === 1 ? 'staff.assign.title' : 'staff.assign.selectionTitle'),
       options: listAssigneeOptions(members, t, currentAssigneeId),
     });
     if (assignee === undefined) return false;

@@ -80,6 +80,16 @@ test('a database that was moved without its token asks for a sign-in', async () 
   expect((await readSession(owner))?.status).toBe('expired');
 });
 
+test('deleting the owner’s account keeps the photos', async () => {
+  const { owner, staff } = await openTeam();
+  const photoId = await addJobPhoto(staff);
+  await syncDevices(staff, owner);
+
+  await closeAccount(owner);
+
+  expect(await owner.services.photoStorage.listPhotoIds()).toEqual([photoId]);
+});
+
 test('deleting the owner’s account keeps the order and ends the staff’s access', async () => {
   const { owner, staff } = await openTeam();
 

@@ -92,7 +92,7 @@ export async function closeAccount(context: StaffContext): Promise<void> {
 }
 
 async function forgetAccount(context: StaffContext): Promise<void> {
-  if ((await readSession(context))?.role === 'staff') await deleteJobPhotos(context);
+  await deleteJobPhotos(context);
   await context.database.write(async (transaction) => {
     await clearStaffState(transaction);
     await writeSetting(transaction, STAFF_SESSION_SETTING, null);

@@ -4,6 +4,7 @@ import type { i18n } from 'i18next';
 import { ApiError, createApiClient, hasErrorCode, type ApiClient } from '../../api/client';
 import type { Database, Transaction } from '../../db/database';
 import { readSetting, writeSetting } from '../../db/deviceSettings';
+import { queryShop } from '../../db/shop';
 import { clearStaffState } from '../../db/staffState';
 import type { DeviceSetting } from '../../domain/deviceSetting';
 import {
@@ -79,8 +80,12 @@ export async function recordRemoval(context: StaffContext): Promise<void> {
   await deleteJobPhotos(context);
 }
 
-/** For a staff member's phone only, where every photo belongs to a job. */
-export async function deleteJobPhotos({ services: { photoStorage } }: StaffContext): Promise<void> {
+/** On a phone without a shop of its own, every photo belongs to a job. */
+export async function deleteJobPhotos({
+  database,
+  services: { photoStorage },
+}: StaffContext): Promise<void> {
+  if (await database.read(queryShop)) return;
   for (const photoId of await photoStorage.listPhotoIds()) await photoStorage.deletePhoto(photoId);
 }
 
