@@ -69,7 +69,6 @@ export function createBrowserPhotoStorage(): BrowserPhotoStorage {
       },
       writeBytes: (photoId, bytes) =>
         storeJpeg(photoId, new Blob([Uint8Array.from(bytes)], { type: 'image/jpeg' })),
-      writeFile: async (photoId, sourceUri) => storeJpeg(photoId, await fetchBlob(sourceUri)),
       getUri: (photoId, size) => urlsByPath.get(getPath(photoId, size)) ?? null,
       async readBytes(photoId) {
         const response = await (await loadedCache).match(getPath(photoId, 'full'));

@@ -25,7 +25,6 @@ export interface PhotoFiles {
   /** Stores a JPEG from a backup or another device unchanged, and derives its thumbnail. */
   writeBytes(photoId: string, bytes: Uint8Array): Promise<void>;
   /** Like `writeBytes`, from a local file that the caller keeps. */
-  writeFile(photoId: string, sourceUri: string): Promise<void>;
   /** Returns a URI to show, share or upload, or null while the file is missing. Never store it. */
   getUri(photoId: string, size: PhotoSize): string | null;
   readBytes(photoId: string): Promise<Uint8Array | null>;
@@ -64,7 +63,6 @@ export function createPhotoStorage(files: PhotoFiles): PhotoStorage {
   return {
     importImage: (photoId, uri) => changeFiles(photoId, () => files.importImage(photoId, uri)),
     writeBytes: (photoId, bytes) => changeFiles(photoId, () => files.writeBytes(photoId, bytes)),
-    writeFile: (photoId, uri) => changeFiles(photoId, () => files.writeFile(photoId, uri)),
     async deletePhoto(photoId) {
       if (isValidId(photoId)) await changeFiles(photoId, () => files.deletePhoto(photoId));
     },

@@ -100,7 +100,6 @@ export const photoStorage = createPhotoStorage({
   importImage: (photoId, sourceUri) =>
     runWrite(photoId, () => storeJpegs(photoId, sourceUri, ['thumbnail', 'full'])),
   writeBytes,
-  writeFile: async (photoId, sourceUri) => writeBytes(photoId, await new File(sourceUri).bytes()),
 
   getUri(photoId, size) {
     const file = getFile(photoId, size);
