@@ -24,7 +24,7 @@ test('an order goes from onboarding to delivered and paid, and is there after a 
 
   await tapControl('Record payment');
   await tapControl('Save payment');
-  await waitForText('Paid in full');
+  await page.getByRole('group', { name: 'Due 0' }).waitFor();
   for (const label of [
     'Start arranging',
     'Send for approval',
@@ -44,7 +44,7 @@ test('an order goes from onboarding to delivered and paid, and is there after a 
   await tapControl('Customers');
   await tapControl('Nguyễn Thu Hà');
   await tapControl('20 red roses');
-  await waitForText('Paid in full');
+  await page.getByRole('group', { name: 'Due 0' }).waitFor();
   expect(await page.getByRole('button', { name: 'Status: Delivered' }).isVisible()).toBe(true);
   expect(errors).toEqual([]);
 });

@@ -38,7 +38,6 @@ async function takeReturningCustomerOrder(context: SceneContext): Promise<void> 
   await captureScreen('payment');
   await typeText(t('payments.deliveryFee'), '30k');
   await typeText(t('payments.total'), '480k');
-  await page.keyboard.press('Tab');
   await tapControl('50%');
   await captureScreen('payment-discount');
   await scrollToText(t('wizard.depositReceivedOn'));

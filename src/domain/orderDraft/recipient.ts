@@ -32,7 +32,7 @@ export function isRecipientSelected(draft: OrderDraft, recipient: Recipient): bo
 }
 
 /** An order that names no recipient goes to the customer. */
-export function isCustomerTheRecipient(draft: OrderDraft, region: string): boolean {
+function isCustomerTheRecipient(draft: OrderDraft, region: string): boolean {
   const isSameName =
     isBlank(draft.recipientName) || foldText(draft.recipientName) === foldText(draft.customerName);
   const isSamePhone =
