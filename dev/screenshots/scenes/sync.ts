@@ -3,6 +3,9 @@ import type { Scene, SceneContext } from '../scene';
 
 type DriveState = Partial<Pick<FakeCloudStorage, 'accountId' | 'uploadState'>>;
 
+/** SQLite in the browser is slow to export and import the demo shop. */
+const FIRST_SYNC_TIMEOUT_MS = 120_000;
+
 const DRIVE_STATES = {
   storage_full: { uploadState: 'storage_full' },
   uploading: { uploadState: 'waiting' },
@@ -52,6 +55,7 @@ export const scenes: Scene[] = [
     shop: 'normalDay',
     async run(context) {
       const { t, page, captureScreen, openScreen, tapControl, waitForText } = context;
+      page.setDefaultTimeout(FIRST_SYNC_TIMEOUT_MS);
       await openScreen('CloudSync');
       await waitForText(t('pro.seePlans'));
       await captureScreen('locked');
