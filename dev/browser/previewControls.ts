@@ -5,12 +5,14 @@ import { navigationRef } from '../../src/navigation/stack';
 import type { SqlValue } from '../../src/services/sqlDriver';
 import { devSession } from '../devSession';
 import { browserServices } from './browserServices';
+import { importDatabase } from './importDatabase';
 
 /** What Chromium tests and screenshot scenes reach as `window.posybook`. */
 export const previewControls = {
   ...devSession,
   services: browserServices,
   navigation: navigationRef,
+  importDatabase,
 
   async queryRows<Row>(statement: string, parameters: SqlValue[] = []): Promise<Row[]> {
     const { database } = await devSession.getContext();

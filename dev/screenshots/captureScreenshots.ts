@@ -7,7 +7,7 @@ import { findAccessibilityFaults } from './accessibility';
 import { launchBrowser } from './browser';
 import { openPreview } from './preview';
 import { startPreviewServer } from './previewServer';
-import { listSceneAreas, loadScenes, type Scene } from './scene';
+import { listSceneAreas, loadScenes, SETTLE_DURATION_MS, type Scene } from './scene';
 
 const OUTPUT_DIRECTORY = 'screenshots';
 /** The last size is the one that scenes run at. */
@@ -15,7 +15,6 @@ const VIEWPORTS = [
   { width: 320, height: 640 },
   { width: 390, height: 844 },
 ];
-const SETTLE_DURATION_MS = 350;
 
 /** Returns the page errors and accessibility faults that the scene met. */
 async function captureScene(

@@ -88,7 +88,7 @@ async function setUpShop(preview: Preview, shop: ShopSetup): Promise<void> {
   }
 }
 
-function createPreview(page: Page, language: Language): Preview {
+export function createPreview(page: Page, language: Language): Preview {
   const errors: string[] = [];
   page.on('pageerror', (error) => errors.push(error.stack ?? error.message));
   page.on('console', (message) => {

@@ -14,6 +14,9 @@ export interface Scene {
   run(context: SceneContext): Promise<void>;
 }
 
+/** Long enough for a sheet or a screen to finish its animation. */
+export const SETTLE_DURATION_MS = 350;
+
 const SCENE_DIRECTORY = join(__dirname, 'scenes');
 
 /** Each file in `scenes/` is an area and exports its `scenes`. */
