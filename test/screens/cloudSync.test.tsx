@@ -49,7 +49,7 @@ test('turning sync on uploads the book and shows the time', async () => {
   await setSwitch(TOGGLE, true);
 
   expect(await findStatus('Up to date')).toBeOnTheScreen();
-  expect(screen.getByText('Last synced Today, 09:41')).toBeOnTheScreen();
+  expect(screen.getByText('Last synced: Today, 09:41')).toBeOnTheScreen();
 });
 
 test('turning sync on while signed out says how to sign in', async () => {

@@ -4,7 +4,7 @@ export const sync = defineMessages({
   en: {
     title: 'iCloud sync',
     toggle: 'Sync with iCloud',
-    lastSynced: 'Last synced {{day}}, {{time}}',
+    lastSynced: 'Last synced: {{day}}, {{time}}',
     pendingCount_one: '{{count}} change waiting',
     pendingCount_other: '{{count}} changes waiting',
     syncNow: 'Sync now',
@@ -20,6 +20,9 @@ export const sync = defineMessages({
     removeMessage:
       'Sync turns off, and the orders on this phone stay. Orders and photos that are only in iCloud are lost. Turn sync off on your other devices first, or they will upload their copy again.',
     removeConfirm: 'Remove from iCloud',
+    removeNeedsAccount:
+      'The copy is in the iCloud account you used before. Sign in to that one to remove it.',
+    incomplete: 'Orders and amounts owed are incomplete until it finishes.',
     removed: 'Removed from iCloud',
     foundShop: 'Found in your iCloud',
     adoptShop: 'Open this shop',
@@ -85,7 +88,7 @@ export const sync = defineMessages({
   vi: {
     title: 'Đồng bộ iCloud',
     toggle: 'Đồng bộ qua iCloud',
-    lastSynced: 'Đồng bộ lần cuối: {{day}}, {{time}}',
+    lastSynced: 'Lần cuối: {{day}}, {{time}}',
     pendingCount_other: '{{count}} thay đổi đang chờ',
     syncNow: 'Đồng bộ ngay',
     useAccount: 'Đồng bộ với tài khoản này',
@@ -99,6 +102,9 @@ export const sync = defineMessages({
     removeMessage:
       'Đồng bộ sẽ tắt, đơn trên máy này vẫn còn. Đơn và ảnh chỉ có trên iCloud sẽ mất. Hãy tắt đồng bộ trên các máy khác trước, nếu không các máy đó sẽ tải lên lại.',
     removeConfirm: 'Xóa khỏi iCloud',
+    removeNeedsAccount:
+      'Bản lưu nằm trong tài khoản iCloud trước đây. Hãy đăng nhập lại tài khoản đó để xóa.',
+    incomplete: 'Đơn và công nợ chưa đầy đủ cho đến khi xong.',
     removed: 'Đã xóa khỏi iCloud',
     foundShop: 'Tìm thấy trong iCloud của bạn',
     adoptShop: 'Mở tiệm này',

@@ -33,6 +33,7 @@ function SyncSettings({ status }: { status: SyncStatus }): ReactNode {
   const actions = useSyncActions();
   const isOn = status.state !== 'off';
   const hasCloudCopy = status.hasCloudCopy || actions.hasFoundOtherShop;
+  const isAccountReachable = status.state !== 'signed_out' && status.state !== 'account_changed';
 
   const settings = (
     <>
@@ -48,7 +49,7 @@ function SyncSettings({ status }: { status: SyncStatus }): ReactNode {
           isDisabled={actions.isBusy || (!isOn && !hasPro)}
           onChange={(isTurnedOn) => (isTurnedOn ? actions.turnOn() : actions.turnOff())}
         />
-        {hasCloudCopy && (
+        {hasCloudCopy && isAccountReachable && (
           <ListRow
             icon="trash-outline"
             tone="danger"

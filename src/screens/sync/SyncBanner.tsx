@@ -22,16 +22,20 @@ export function SyncBanner(): ReactNode {
   const navigation = useNavigation();
   const status = useSyncStatus().data;
   if (!status) return null;
-  const { state, progress } = status;
+  const { state, progress, numberSuffix } = status;
   const isFirstSync = state === 'first_sync';
   if (!isFirstSync && !BLOCKED_STATES.includes(state)) return null;
 
   const percent = isFirstSync && progress !== null ? ` · ${Math.round(progress * 100)}%` : '';
+  const summary = t(`sync.state.${state}.title`) + percent;
+  // A device with a letter has joined another's book, whose orders arrive before their payments.
+  const isBookIncomplete = isFirstSync && numberSuffix !== '';
   return (
     <Banner
       icon={STATE_STYLES[state].icon}
       tone={isFirstSync ? 'info' : 'warning'}
-      message={t(`sync.state.${state}.title`) + percent}
+      title={isBookIncomplete ? summary : undefined}
+      message={isBookIncomplete ? t('sync.incomplete') : summary}
       action={{ label: t('sync.view'), onPress: () => navigation.navigate('CloudSync') }}
     />
   );

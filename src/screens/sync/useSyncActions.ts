@@ -45,8 +45,10 @@ export function useSyncActions(): SyncActions {
     try {
       await action();
     } catch (error) {
-      const isSignedOut = (error as { code?: string }).code === 'signed_out';
-      setErrorMessage(t(isSignedOut ? 'sync.state.signed_out.message' : 'sync.failed'));
+      const { code } = error as { code?: string };
+      if (code === 'signed_out') setErrorMessage(t('sync.state.signed_out.message'));
+      else
+        setErrorMessage(t(code === 'account_changed' ? 'sync.removeNeedsAccount' : 'sync.failed'));
     }
     setIsBusy(false);
   }

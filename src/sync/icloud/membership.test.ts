@@ -102,6 +102,25 @@ test('removing the iCloud copy empties iCloud and keeps the local book', async (
   expect(await readAllRecords(first.database)).toEqual(records);
 });
 
+test('removing the iCloud copy deletes nothing from a changed account', async () => {
+  const [first] = await openSyncedPair();
+  first.services.cloudStorage.accountId = 'account-2';
+
+  await expect(removeCloudCopy(first)).rejects.toMatchObject({ code: 'account_changed' });
+  expect(first.services.cloudStorage.files.size).toBeGreaterThan(0);
+});
+
+test('discovery passes over a damaged file', async () => {
+  const first = await joinSync(await openProDevice(buildBook()));
+  const { cloudStorage } = first.services;
+  const damagedPath = [...cloudStorage.files.keys()][0]!.replace('.json', '-damaged.json');
+  cloudStorage.files = new Map([[damagedPath, new Uint8Array(1)], ...cloudStorage.files]);
+
+  expect(await discoverShop(await openProDevice([], first))).toMatchObject({
+    record: { id: 'shop-1' },
+  });
+});
+
 test('sync cannot be turned on while signed out', async () => {
   const device = await openProDevice(buildBook());
   device.services.cloudStorage.accountId = null;

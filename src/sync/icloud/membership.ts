@@ -22,12 +22,10 @@ import { runWithSyncLock } from './syncLock';
 const DEVICE_ID_KEY = 'icloudDeviceId';
 const DISCOVERY_TIMEOUT_MS = 10_000;
 
-export class SignedOutError extends Error {
-  readonly code = 'signed_out';
-
-  constructor() {
-    super('No iCloud account is signed in, or iCloud Drive is off.');
-    this.name = 'SignedOutError';
+class AccountError extends Error {
+  constructor(readonly code: 'signed_out' | 'account_changed') {
+    super(`The iCloud account cannot be used: ${code}.`);
+    this.name = 'AccountError';
   }
 }
 
@@ -112,7 +110,10 @@ export function disableSync({ database }: SyncContext): Promise<void> {
 /** Turns sync off and deletes every device's files. A device that still syncs exports again. */
 export async function removeCloudCopy(context: SyncContext): Promise<void> {
   const { database, services } = context;
-  await getSignedInAccountId(context);
+  const accountId = await getSignedInAccountId(context);
+  const membership = await database.read((reader) => readSetting(reader, SYNC_MEMBERSHIP_SETTING));
+  // The files of another account may be somebody else's shop.
+  if (membership && membership.accountId !== accountId) throw new AccountError('account_changed');
   await disableSync(context);
   await runWithSyncLock(database, async () => {
     await services.cloudStorage.deletePath(RECORDS_DIRECTORY);
@@ -156,6 +157,6 @@ export async function joinAccount(
 
 async function getSignedInAccountId({ services }: SyncContext): Promise<string> {
   const accountId = await services.cloudStorage.getAccountId();
-  if (accountId === null) throw new SignedOutError();
+  if (accountId === null) throw new AccountError('signed_out');
   return accountId;
 }
