@@ -9,6 +9,10 @@ jest.mock(
   'react-native-safe-area-context',
   () => jest.requireActual('react-native-safe-area-context/jest/mock').default,
 );
+jest.mock('react-native/Libraries/Modal/Modal', () => ({
+  __esModule: true,
+  default: jest.requireActual('./ModalMock').ModalMock,
+}));
 
 // Jest has no layout pass. These sizes make FlashList draw the first 40 rows of a list.
 jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => ({
