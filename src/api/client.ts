@@ -16,8 +16,7 @@ const CODES_BY_STATUS: Record<number, ApiErrorCode> = {
 export type ApiClient = AxiosInstance;
 
 /** `unexpected_reply`: the reply did not come from the API, but from a proxy or a captive portal. */
-export type RequestErrorCode =
-  ApiErrorCode | 'server_not_configured' | 'unreachable' | 'unexpected_reply';
+type RequestErrorCode = ApiErrorCode | 'server_not_configured' | 'unreachable' | 'unexpected_reply';
 
 export interface PollRequest extends PollQuery {
   signal?: AbortSignal;

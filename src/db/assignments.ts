@@ -69,7 +69,7 @@ export async function queryStaffRoster(reader: Reader): Promise<StaffRoster | nu
   return { ...staffList, members };
 }
 
-export type PublicationState = 'pending' | 'published' | 'unpublished';
+type PublicationState = 'pending' | 'published' | 'unpublished';
 
 export async function queryPublicationState(
   reader: Reader,

@@ -4,7 +4,7 @@ import { insertRows, JSON_LIST, queryOneRow } from './sql';
 
 const MAX_NOTIFICATION_COUNT = 500;
 
-export interface StoredNotification extends InboxNotification {
+interface StoredNotification extends InboxNotification {
   isRead: boolean;
 }
 

@@ -1,7 +1,7 @@
 import { PROGRESS_STATUSES, type ProgressStatus } from './status';
 
 /** An assigned order's status on the owner's device, and the last one known from the server. */
-export interface PublishedStatus {
+interface PublishedStatus {
   localStatus: ProgressStatus;
   /** Differs from `localStatus` while a change of the owner is unsent. */
   serverStatus: ProgressStatus;

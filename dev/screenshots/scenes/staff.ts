@@ -1,3 +1,4 @@
+import { SESSION_TOKEN_KEY } from '../../../src/sync/staff/staffLink';
 import { startStaffServer, type StaffServer } from '../../../test/helpers/staffServer';
 import { openPreview, type Preview, type ShopSetup } from '../preview';
 import type { Scene, SceneContext } from '../scene';
@@ -109,6 +110,14 @@ const captureOwnerScreens: TwoPhoneRun = async (owner, staff, server) => {
   await captureScreen('activity');
   await openScreen('Tabs');
   await captureScreen('today');
+
+  await page.evaluate(
+    (key) => window.posybook.services.secureStorage.deleteItem(key),
+    SESSION_TOKEN_KEY,
+  );
+  await setOnline(owner, true);
+  await waitForText(t('staff.signIn.expiredTitle'));
+  await captureScreen('session-expired');
 };
 
 const captureStaffScreens: TwoPhoneRun = async (staff, owner, server) => {
@@ -159,6 +168,10 @@ const captureStaffScreens: TwoPhoneRun = async (staff, owner, server) => {
   await captureScreen('settings');
 
   await openScreen('Jobs');
+  await owner.page.evaluate(() => window.posybook.services.billing.setPlan(null));
+  await waitForText(t('staff.jobs.pausedTitle'));
+  await captureScreen('jobs-paused');
+  await owner.page.evaluate(() => window.posybook.services.billing.setPlan('yearly'));
   await owner.openScreen('Staff');
   await owner.tapControl(t('staff.remove.action', { name: STAFF_NAME }));
   await owner.tapControl(t('staff.remove.confirm'));

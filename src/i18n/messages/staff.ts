@@ -16,7 +16,7 @@ export const staff = defineMessages({
       message: 'Assign orders, and get progress and photos from their own phones.',
       section: 'What the server will hold',
       account: 'Your email, and the shop’s name and phone.',
-      jobs: 'Only the orders that you assign: time, customer name, who to meet and where, card message, note, flowers, photos and the amount to collect.',
+      jobs: 'Only the orders that you assign: time, customer name, the name, phone and address of whoever receives it, card message, note, flowers, photos and the amount to collect.',
       invoice: 'Prices, payments and bank details only for staff who may send invoices.',
       retention:
         'A finished job is deleted after 7 days. The rest of your order book stays on this phone.',
@@ -157,7 +157,7 @@ export const staff = defineMessages({
       message: 'Phân công đơn, nhận tiến độ và ảnh hoa ngay từ máy của họ.',
       section: 'Máy chủ sẽ giữ những gì',
       account: 'Email của bạn, tên và số điện thoại tiệm.',
-      jobs: 'Chỉ những đơn bạn phân công: giờ hẹn, tên khách, người nhận và địa chỉ, lời thiệp, ghi chú, hoa, ảnh và số tiền cần thu.',
+      jobs: 'Chỉ những đơn bạn phân công: giờ hẹn, tên khách, tên, số điện thoại và địa chỉ người nhận, lời thiệp, ghi chú, hoa, ảnh và số tiền cần thu.',
       invoice: 'Giá, tiền đã thu và tài khoản ngân hàng chỉ khi nhân viên được phép gửi phiếu.',
       retention: 'Việc đã xong bị xóa sau 7 ngày. Phần còn lại của sổ đơn vẫn nằm trên máy này.',
     },

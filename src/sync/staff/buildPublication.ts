@@ -5,7 +5,7 @@ import type { OrderDetail } from '../../domain/orderDetail';
 import type { BankAccount } from '../../domain/shop';
 import { canShareCustomerPhone } from '../../domain/staffPermissions';
 
-export interface PublicationSource {
+interface PublicationSource {
   detail: OrderDetail;
   assignee: Pick<StaffMember, 'id' | 'canSendInvoice'>;
   bankAccount: BankAccount | null;

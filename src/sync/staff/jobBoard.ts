@@ -27,7 +27,7 @@ export interface JobBoard {
   jobs: BoardJob[];
 }
 
-export interface OutboxSummary {
+interface OutboxSummary {
   pendingCount: number;
   rejectedEntries: OutboxEntry[];
 }
@@ -75,7 +75,7 @@ export async function queueStatusChange(
   return true;
 }
 
-export type JobReference = Pick<OutboxEntry, 'jobId' | 'displayNumber'>;
+type JobReference = Pick<OutboxEntry, 'jobId' | 'displayNumber'>;
 
 export function toJobReference(job: BoardJob): JobReference {
   return { jobId: job.id, displayNumber: job.details.displayNumber };

@@ -23,7 +23,7 @@ const POLL_WAIT_SECONDS = 20;
 const POLL_INTERVAL_MS = 50;
 
 /** Commits after which there may be something to send or download. */
-const WAKE_TOPICS: Topic[] = [
+const TRIGGER_TOPICS: Topic[] = [
   'staff',
   'order',
   'payment',
@@ -49,7 +49,7 @@ export function startStaffSync(context: StaffContext): Unsubscribe {
 
   const sessionWorker = startWorker(async () => followSession(await readSession(context)), null);
   const stopSessionUpdates = context.database.subscribe((topics) => {
-    if (topics.has(getSettingTopic(STAFF_SESSION_SETTING))) sessionWorker.wake();
+    if (topics.has(getSettingTopic(STAFF_SESSION_SETTING))) sessionWorker.requestRun();
   });
   return () => {
     isStopped = true;
@@ -79,8 +79,8 @@ function startWorkers(context: StaffContext): Unsubscribe {
   );
   let pollWorkers: Worker[] = [];
 
-  function wakeWorkers(): void {
-    [...transferWorkers, ...pollWorkers].forEach((worker) => worker.wake());
+  function requestRuns(): void {
+    [...transferWorkers, ...pollWorkers].forEach((worker) => worker.requestRun());
   }
 
   /** A held request does not survive a suspension or another network, so both start new ones. */
@@ -88,14 +88,14 @@ function startWorkers(context: StaffContext): Unsubscribe {
     pollWorkers.forEach((worker) => worker.stop());
     const isInBackground = services.appStateMonitor.getState() === 'background';
     pollWorkers = isInBackground ? [] : startPollWorkers(context);
-    transferWorkers.forEach((worker) => worker.wake());
+    transferWorkers.forEach((worker) => worker.requestRun());
   }
 
-  i18n.on('languageChanged', wakeWorkers);
+  i18n.on('languageChanged', requestRuns);
   const stopFunctions = [
-    () => i18n.off('languageChanged', wakeWorkers),
+    () => i18n.off('languageChanged', requestRuns),
     database.subscribe((topics) => {
-      if (WAKE_TOPICS.some((topic) => topics.has(topic))) wakeWorkers();
+      if (TRIGGER_TOPICS.some((topic) => topics.has(topic))) requestRuns();
     }),
     services.appStateMonitor.subscribe(restartPolls),
     // The monitor reports its current state at once, which starts the first polls.
@@ -138,7 +138,7 @@ async function pollChanges(link: StaffLink, signal: AbortSignal): Promise<void> 
     if (isReachable === wasReachable || signal.aborted) return;
     await link.write(async (transaction) => {
       await writeSetting(transaction, SERVER_REACHABILITY_SETTING, isReachable);
-      // Wakes the workers that are backing off.
+      // Ends the backoff of the other workers.
       if (isReachable) transaction.markChanged('staff');
     });
   }

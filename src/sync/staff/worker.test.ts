@@ -19,22 +19,22 @@ test('a failing task is repeated until it succeeds', async () => {
   expect(runTask).toHaveBeenCalledTimes(3);
 });
 
-test('wake ends the backoff', async () => {
+test('requestRun ends the backoff', async () => {
   const runTask = jest.fn().mockRejectedValueOnce(new Error('unreachable'));
   const worker = startWorker(runTask, null);
   await jest.advanceTimersByTimeAsync(0);
 
-  worker.wake();
+  worker.requestRun();
 
   expect(runTask).toHaveBeenCalledTimes(2);
 });
 
-test('wakes during a run make one more run follow', async () => {
+test('requests during a run make one more run follow', async () => {
   const runTask = jest.fn().mockResolvedValue(undefined);
   const worker = startWorker(runTask, null);
 
-  worker.wake();
-  worker.wake();
+  worker.requestRun();
+  worker.requestRun();
   await jest.runAllTimersAsync();
 
   expect(runTask).toHaveBeenCalledTimes(2);

@@ -3,7 +3,7 @@ const MAX_RETRY_DELAY_MS = 60_000;
 
 export interface Worker {
   /** Ends the current wait. During a run, it makes another run follow. */
-  wake(): void;
+  requestRun(): void;
   /** Aborts the task's signal. No further run starts. */
   stop(): void;
 }
@@ -16,7 +16,7 @@ export function computeRetryDelay(failureCount: number, random = Math.random()):
 
 /**
  * Runs `runTask` now, one run at a time. A failed run is repeated with backoff and without limit.
- * A successful one is repeated after `intervalMs`, or only on `wake` when that is null.
+ * A successful one is repeated after `intervalMs`, or only on `requestRun` when that is null.
  */
 export function startWorker(
   runTask: (signal: AbortSignal) => Promise<void>,
@@ -25,12 +25,12 @@ export function startWorker(
   const controller = new AbortController();
   let timer: ReturnType<typeof setTimeout> | undefined;
   let isRunning = false;
-  let isWakePending = false;
+  let isRunRequested = false;
   let failureCount = 0;
 
   async function runOnce(): Promise<void> {
     isRunning = true;
-    isWakePending = false;
+    isRunRequested = false;
     try {
       await runTask(controller.signal);
       failureCount = 0;
@@ -39,21 +39,21 @@ export function startWorker(
     }
     isRunning = false;
 
-    if (isWakePending) return wake();
+    if (isRunRequested) return requestRun();
     const delayMs = failureCount > 0 ? computeRetryDelay(failureCount) : intervalMs;
-    if (delayMs !== null && !controller.signal.aborted) timer = setTimeout(wake, delayMs);
+    if (delayMs !== null && !controller.signal.aborted) timer = setTimeout(requestRun, delayMs);
   }
 
-  function wake(): void {
+  function requestRun(): void {
     clearTimeout(timer);
     if (controller.signal.aborted) return;
-    if (isRunning) isWakePending = true;
+    if (isRunning) isRunRequested = true;
     else void runOnce();
   }
 
-  wake();
+  requestRun();
   return {
-    wake,
+    requestRun,
     stop() {
       controller.abort();
       clearTimeout(timer);
