@@ -30,6 +30,8 @@ export const FLOWER_COLORS: readonly FlowerColor[] = catalog.colors;
 
 /** A word's letters, apart from its diacritics, whose order and position vary between keyboards. */
 export interface Word {
+  /** As typed, in lower case. */
+  text: string;
   folded: string;
   diacritics: string[];
 }
@@ -42,6 +44,9 @@ interface CatalogIndexes {
   englishColors: NameIndex<FlowerColor>;
   vietnameseColors: NameIndex<FlowerColor>;
 }
+
+/** Spaces, punctuation and emoji. "/", "+" and "&" join two flowers, so they prevent a match. */
+const WORD_SEPARATOR = /[^\p{L}\p{N}\u0300-\u036f/+&]+/u;
 
 let indexes: CatalogIndexes | undefined;
 
@@ -60,9 +65,10 @@ export function splitWords(name: string): Word[] {
     .toLowerCase()
     .replace(/['’]/g, '')
     .replace(/ð/g, 'đ')
-    .split(/[ ,.()-]+/)
+    .split(WORD_SEPARATOR)
     .filter((word) => word !== '')
     .map((word) => ({
+      text: word,
       folded: foldText(word),
       diacritics: word.normalize('NFD').match(/[\u0300-\u036f]|đ/g) ?? [],
     }));

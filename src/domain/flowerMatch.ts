@@ -7,7 +7,6 @@ import {
   type FlowerColor,
   type Word,
 } from './flowerCatalog';
-import { normalizeText } from './text';
 
 export interface FlowerMatch {
   flower: Flower;
@@ -30,8 +29,9 @@ export function findFlowerMatch(name: string): FlowerMatch | null {
   const cachedMatch = matchCache.get(name);
   if (cachedMatch !== undefined) return cachedMatch;
 
-  const isExcluded = EXCLUDED_NAME.test(normalizeText(name).toLowerCase());
-  const match = isExcluded ? null : matchWords(splitWords(name));
+  const words = splitWords(name);
+  const isExcluded = EXCLUDED_NAME.test(words.map((word) => word.text).join(' '));
+  const match = isExcluded ? null : matchWords(words);
   if (matchCache.size >= MAX_CACHE_SIZE) matchCache.clear();
   matchCache.set(name, match);
   return match;
@@ -50,7 +50,7 @@ function matchWords(words: readonly Word[]): FlowerMatch | null {
       (flower.id === 'rose' ? findColor(words.slice(length - 1)) : null);
     if (color) return { flower, color };
   }
-  return matchColorFirst(words);
+  return matchColorFirst(words) ?? matchColorInside(words);
 }
 
 /** Only an English colour precedes its flower. */
@@ -59,6 +59,19 @@ function matchColorFirst(words: readonly Word[]): FlowerMatch | null {
     const color = findEntry(getCatalogIndexes().englishColors, words.slice(0, length));
     const flower = color && findFlower(words.slice(length));
     if (flower) return { flower, color };
+  }
+  return null;
+}
+
+/** A colour can precede the variety: "hồng đỏ Ecuador" is a red "hồng Ecuador". */
+function matchColorInside(words: readonly Word[]): FlowerMatch | null {
+  for (let start = 1; start < words.length; start += 1) {
+    if (!findFlower(words.slice(0, start))) continue;
+    for (let end = start + 1; end < words.length; end += 1) {
+      const color = findColor(words.slice(start, end));
+      const flower = color && findFlower([...words.slice(0, start), ...words.slice(end)]);
+      if (flower) return { flower, color };
+    }
   }
   return null;
 }

@@ -41,9 +41,12 @@ export function listFlowerSuggestions(query: string): FlowerMatch[] {
   const exactMatch = findFlowerMatch(query);
   if (exactMatch) suggestions.push(exactMatch);
   if (exactMatch?.color === null && exactMatch.flower.category !== 'foliage') {
-    addCombinations([exactMatch.flower], complete(colors, []).slice(0, COMMON_COLOR_IDS.length));
+    addCombinations(
+      [exactMatch.flower],
+      listCompletions(colors, []).slice(0, COMMON_COLOR_IDS.length),
+    );
   }
-  addCombinations(complete(flowers, words), [null]);
+  addCombinations(listCompletions(flowers, words), [null]);
 
   // One part is typed in full, and the rest of the query starts the other: "hong d", "red r".
   for (let length = words.length; length > 0; length -= 1) {
@@ -51,16 +54,19 @@ export function listFlowerSuggestions(query: string): FlowerMatch[] {
     const remainingWords = words.slice(length).filter((word) => word !== 'mau');
     const typedFlower = findFlowerMatch(typedName);
     if (typedFlower?.color === null && length < words.length) {
-      addCombinations([typedFlower.flower], complete(colors, remainingWords));
+      addCombinations([typedFlower.flower], listCompletions(colors, remainingWords));
     }
     const typedColor = FLOWER_COLORS.find((color) => color.en === typedName);
-    if (typedColor) addCombinations(complete(flowers, remainingWords), [typedColor]);
+    if (typedColor) addCombinations(listCompletions(flowers, remainingWords), [typedColor]);
   }
   return suggestions;
 }
 
 /** Returns the entries with a name that starts with `words`, then those with a later such word. */
-function complete<Entry>(list: readonly Candidate<Entry>[], words: readonly string[]): Entry[] {
+function listCompletions<Entry>(
+  list: readonly Candidate<Entry>[],
+  words: readonly string[],
+): Entry[] {
   const prefix = words.join(' ');
   const leadingMatches = list.filter(({ names }) => names.some((name) => name.startsWith(prefix)));
   const innerMatches = list.filter(({ names }) =>

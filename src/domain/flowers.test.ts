@@ -28,17 +28,31 @@ describe('matchFlowerName', () => {
     ['lá dương xỉ', 'fern', null],
     ['White Baby’s Breath', 'babys_breath', 'white'],
     ['light pink calla lilies', 'calla_lily', 'light_pink'],
+    ['Hồng đỏ Ecuador', 'ecuador_rose', 'red'],
+    ['hoa hồng màu trắng Đà Lạt', 'rose', 'white'],
+    ['cúc vàng ping pong', 'ping_pong_chrysanthemum', 'yellow'],
+    ['• hồng – đỏ ❤️', 'rose', 'red'],
+    ['"tulip: vàng"', 'tulip', 'yellow'],
     ['rose (red)', 'rose', 'red'],
   ])('reads %s as %s in %s', (input, flowerId, colorId) => {
     expect(matchFlowerName(input)).toEqual({ flowerId, colorId });
   });
 
-  test.each(['', 'đỏ', 'hỏng', 'huong', 'đơn', 'sen da', 'lá sen', 'lưu ly', 'hồng xanh'])(
-    'does not match "%s"',
-    (input) => {
-      expect(matchFlowerName(input)).toEqual({ flowerId: null, colorId: null });
-    },
-  );
+  test.each([
+    '',
+    'đỏ',
+    'hỏng',
+    'huong',
+    'đơn',
+    'sen da',
+    'lá sen',
+    'lưu ly',
+    'hồng xanh',
+    'Hương 🌹',
+    'cúc + hồng',
+  ])('does not match "%s"', (input) => {
+    expect(matchFlowerName(input)).toEqual({ flowerId: null, colorId: null });
+  });
 
   test('matches every catalogue name, with and without diacritics', () => {
     for (const { id, en, vi, aliases } of FLOWERS) {

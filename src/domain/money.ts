@@ -17,6 +17,9 @@ export type ParseMoneyResult =
   { minorUnits: number } | { error: MoneyErrorCode; candidates?: number[] };
 
 const MAX_INPUT_LENGTH = 64;
+/** What is copied along with an amount: quotes, emoji, a credit's plus sign and end punctuation. */
+const PASTED_PREFIX = /^[ "“+\p{So}\ufe0f]+/u;
+const PASTED_SUFFIX = /[.,!]?[ "”\p{So}\ufe0f]*$/u;
 const LEADING_MINUS_SIGN = /^(\D*?)[-\u2010-\u2015\u2212] ?/;
 /** Captures the text before the first digit, the digits and what lies between, and the rest. */
 const AMOUNT_PARTS = /^([^\d.,]*)([.,]?\d(?:.*\d)?[.,]?)(\D*)$/;
@@ -34,10 +37,12 @@ export function parseMoney(input: string, currency: string): ParseMoneyResult {
   const text = foldText(convertFullWidthCharacters(trimmedInput));
   if (text === '') return { error: 'empty' };
 
-  const unsignedText = text.replace(LEADING_MINUS_SIGN, '$1');
-  const result = parseUnsignedAmount(expandSpokenAmount(unsignedText), currency);
+  const signedText = text.replace(PASTED_PREFIX, '').replace(PASTED_SUFFIX, '');
+  const unsignedText = signedText.replace(LEADING_MINUS_SIGN, '$1');
+  const expandedText = currency === 'VND' ? expandSpokenAmount(unsignedText) : unsignedText;
+  const result = parseUnsignedAmount(expandedText, currency);
   const isMalformed = 'error' in result && result.error === 'invalid_format';
-  return unsignedText === text || isMalformed ? result : { error: 'negative' };
+  return unsignedText === signedText || isMalformed ? result : { error: 'negative' };
 }
 
 function parseUnsignedAmount(text: string, currency: string): ParseMoneyResult {

@@ -16,6 +16,9 @@ const UNIT_EXPONENTS = new Map([
 ]);
 const INTERNATIONAL_UNITS = ['k', 'm'];
 const AMOUNT_WITH_UNIT = /^([\d., ']*\d) ?([a-z]+) ?(.*)$/;
+/** One digit after "tram" counts tens. Before a unit it could count ones, so it is not captured. */
+const SPOKEN_HUNDREDS =
+  /(^|[a-z] ?)([1-9]) ?tram(?: ?(ruoi|\d\d|[1-9](?! ?[kn])))?(?: ?(?:k|ngan|nghin))?\b/;
 
 export function isUnit(word: string): boolean {
   return UNIT_EXPONENTS.has(word);
@@ -26,14 +29,15 @@ export function hasVietnameseUnit(text: string): boolean {
   return words.some((word) => isUnit(word) && !INTERNATIONAL_UNITS.includes(word));
 }
 
-/** Rewrites spoken forms of folded `text`: "2 tram" as "200k", "1 trieu ruoi" as "1 trieu 5". */
+/** Rewrites spoken dong in folded `text`: "2 tram 5" as "250k", "1 trieu ruoi" as "1 trieu 5". */
 export function expandSpokenAmount(text: string): string {
   return text
-    .replace(
-      /(^|[a-z] ?)([1-9]) ?tram(?: (?:k|ngan|nghin))?(?! ?ruoi)\b/,
-      (_, prefix, digit) => `${prefix}${digit}00k`,
-    )
-    .replace(/(k|ngan|nghin|tr|trieu|cu|ty|ti) ?ruoi\b/, '$1 5');
+    .replace(SPOKEN_HUNDREDS, (_match, prefix, hundreds, remainder = '') => {
+      const digits = remainder === 'ruoi' ? '5' : remainder;
+      return `${prefix}${hundreds}${digits.padEnd(2, '0')}k`;
+    })
+    .replace(/(k|ngan|nghin|tr|trieu|cu|ty|ti) ?ruoi\b/, '$1 5')
+    .replace(/(tr|trieu) ?(\d{2,3})[.,]000(?![.,]?\d)/, '$1 $2k');
 }
 
 /**

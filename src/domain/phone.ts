@@ -5,7 +5,7 @@ import {
   type CountryCode,
 } from 'libphonenumber-js/max';
 
-import { convertFullWidthCharacters, normalizeText } from './text';
+import { normalizeText } from './text';
 
 export type PhoneErrorCode =
   'empty' | 'invalid_format' | 'too_short' | 'too_long' | 'multiple_numbers';
@@ -46,9 +46,16 @@ const LEGACY_MOBILE_PREFIXES: Record<string, string> = {
   '0199': '059',
 };
 
-/** Captures one number, ignoring a label before it ("SĐT: ") and a remark after it (" (Lan)"). */
+/** A label or a remark that can hold a digit of its own: "SĐT 2:" and "(Lan Q7)". */
+const LABEL_OR_REMARK = /^\p{L}[^\d:]*\d{0,2} ?:|\(\p{L}[^\d()]*\d{0,2}\p{L}?\)/gu;
+/**
+ * Captures one number, ignoring the text around it. A letter or an asterisk that touches the number
+ * may stand for a digit, so it is refused unless it ends a usual label.
+ */
 const LABELLED_NUMBER =
-  /^(?:[^\d+]*[\s:(.])?(\+?[\s(]*\d(?:[\d\s().,/_\u2010-\u2015\u2212-]*\d)?)(?:[\s().,;-]\D*)?$/;
+  /^(?:[^\d+]*(?:[^\d+*\p{L}]|[dđ]t|zalo))?(\+?[\s(]*\d(?:[\d\s().,/_·•\u2010-\u2015\u2212-]*\d)?)(?:[^\d*\p{L}]\D*)?$/iu;
+/** The marks that turn a digit into a keycap emoji. */
+const KEYCAP_MARKS = /\ufe0f|\u20e3/g;
 /** Matches two runs of nine or more digits with a separator between them. */
 const TWO_NUMBERS = /(?:\d\D*){8}\d\D+(?:\d\D*){9}/;
 
@@ -64,15 +71,19 @@ export function getPhoneRegion(currency: string, deviceRegion: string | null): s
 export function normalizePhone(input: string, region: string): NormalizePhoneResult {
   const trimmedInput = input.trim();
   if (trimmedInput.length > MAX_INPUT_LENGTH) return { error: 'too_long' };
-  const text = replaceLetterO(normalizeText(convertFullWidthCharacters(trimmedInput)));
+  // NFKC maps full-width and bold digits to ASCII.
+  const plainInput = trimmedInput.normalize('NFKC').replace(KEYCAP_MARKS, '');
+  const text = replaceLetterO(normalizeText(plainInput));
   if (text === '') return { error: 'empty' };
   if (TWO_NUMBERS.test(text)) return { error: 'multiple_numbers' };
 
-  const numberText = LABELLED_NUMBER.exec(text)?.[1];
+  const numberText = LABELLED_NUMBER.exec(text.replace(LABEL_OR_REMARK, ' '))?.[1];
   if (numberText === undefined) return { error: 'invalid_format' };
 
   const country = toCountryCode(region);
-  const number = removeCallingCode(numberText.replace(/[^\d+]/g, ''), country);
+  // No calling code starts with a zero, so a plus sign before one is dropped.
+  const dialledNumber = numberText.replace(/[^\d+]/g, '').replace(/^\+0/, '0');
+  const number = removeCallingCode(dialledNumber, country);
   if (number.startsWith('+')) return normalizeForeignNumber(number);
   if (number.startsWith('00')) {
     const result = normalizeForeignNumber(`+${number.slice(2)}`);
@@ -140,7 +151,7 @@ function normalizeDomesticNumber(typedDigits: string, country: CountryCode): Nor
 /** Removes a calling code typed without its plus sign, and replaces a pre-2018 mobile prefix. */
 function modernizeVietnameseNumber(typedDigits: string): string {
   // In a number of nine digits, 84 is a mobile prefix that lost its zero.
-  const digits = typedDigits.replace(/^840?(?=[1-9]\d{8,9}$)/, '0');
+  const digits = typedDigits.replace(/^0?840?(?=[1-9]\d{8,9}$)/, '0');
   const [, legacyPrefix, subscriberNumber] = /^0?(1\d\d)(\d{7})$/.exec(digits) ?? [];
   const prefix = LEGACY_MOBILE_PREFIXES[`0${legacyPrefix}`];
   return prefix === undefined ? digits : prefix + subscriberNumber;

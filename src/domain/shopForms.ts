@@ -33,7 +33,8 @@ export function createBankAccountSchema(
     bankBin: z.string().refine(isValidBankBin, context.describeError({ kind: 'bank' })),
     accountNo: z
       .string()
-      .transform(normalizeAccountNo)
+      // Bank cards and signs also group the digits with dots or hyphens.
+      .transform((text) => normalizeAccountNo(text).replace(/(\d)[.-](?=\d)/g, '$1'))
       .refine(isValidAccountNo, context.describeError({ kind: 'account_number' })),
     accountName: createAccountNameSchema(context),
   });

@@ -65,3 +65,8 @@ test('any text becomes a transfer note that banks accept', () => {
     { seed: 4 },
   );
 });
+
+test('a purpose keeps its full-width letters as ASCII', () => {
+  const payload = buildVietQrPayload({ ...TRANSFER, purpose: 'ＤＨ１２' });
+  expect(decodePayload(payload).purpose).toBe('DH12');
+});

@@ -1,7 +1,7 @@
 import { QRPay } from 'vietnam-qr-pay';
 
 import { isValidAccountNo, isValidBankBin, normalizeAccountNo } from './bankAccount';
-import { removeDiacritics } from './text';
+import { convertFullWidthCharacters, removeDiacritics } from './text';
 
 export const VIETQR_CURRENCY = 'VND';
 /** One NAPAS 247 transfer must be below this many dong. */
@@ -67,7 +67,7 @@ export function findTransferError({
 
 /** Banks accept only ASCII letters, digits and spaces in a transfer note. */
 function sanitizePurpose(purpose: string): string {
-  return removeDiacritics(purpose)
+  return removeDiacritics(convertFullWidthCharacters(purpose))
     .replace(/[^A-Za-z0-9\s]/g, '')
     .replace(/\s+/g, ' ')
     .trim()
