@@ -58,6 +58,8 @@ export interface OrderDraft {
   /** The discount or extra of the order being edited or repeated. */
   carriedAdjustment: number;
   deposit: string;
+  /** The deposit of the order being edited, once it has been paid in full. Otherwise 0. */
+  paidDepositAmount: number;
   isDepositReceived: boolean;
   paymentMethod: PaymentMethod;
   /** Null until the user sets the switch. */
@@ -103,6 +105,7 @@ export function createBlankDraft(orderId: string, now: number): OrderDraft {
     enteredTotal: null,
     carriedAdjustment: 0,
     deposit: '',
+    paidDepositAmount: 0,
     isDepositReceived: true,
     paymentMethod: 'transfer',
     isCollectedOnDelivery: null,

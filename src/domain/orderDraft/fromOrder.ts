@@ -37,6 +37,7 @@ export function createEditDraft(detail: OrderDetail, format: MoneyFormat): Order
     cardMessage: order.cardMessage ?? '',
     note: order.note ?? '',
     deposit: formatDraftAmount(order.depositAmount, format),
+    paidDepositAmount: detail.paidAmount >= order.depositAmount ? order.depositAmount : 0,
     isDepositReceived:
       depositPayment !== null || (order.depositAmount === 0 && canEditDepositPayment(detail)),
     paymentMethod: depositPayment?.method ?? draft.paymentMethod,

@@ -46,14 +46,24 @@ export function recalculateTotal(draft: OrderDraft): OrderDraft {
   return { ...draft, enteredTotal: null, carriedAdjustment: 0 };
 }
 
-/** Negative when `otherPaidAmount`, which was paid apart from the deposit, overpays the order. */
+/** Negative for an overpaid order. `otherPaidAmount` was paid apart from the deposit. */
 export function computeDraftDueAmount(
   draft: OrderDraft,
   currency: string,
   otherPaidAmount: number,
 ): number {
   const { total, depositAmount } = computeDraftTotals(draft, currency);
-  return total - (draft.isDepositReceived ? Math.min(depositAmount, total) : 0) - otherPaidAmount;
+  const validDeposit = isDepositTooLarge(draft, currency) ? total : depositAmount;
+  return total - (draft.isDepositReceived ? validDeposit : 0) - otherPaidAmount;
+}
+
+/**
+ * A deposit that is already paid may exceed a lowered total. The order is then overpaid, whereas
+ * lowering the deposit would void money that the shop still holds.
+ */
+export function isDepositTooLarge(draft: OrderDraft, currency: string): boolean {
+  const { total, depositAmount } = computeDraftTotals(draft, currency);
+  return depositAmount > total && depositAmount !== draft.paidDepositAmount;
 }
 
 /** Returns the usual deposits. A part is rounded down to 1,000 minor units or to a whole unit. */

@@ -18,7 +18,7 @@ import {
 } from '../limits';
 import { MAX_AMOUNT } from '../money';
 import { WIZARD_STEPS, type OrderDraft, type WizardStep } from './draft';
-import { computeDraftTotals } from './totals';
+import { computeDraftTotals, isDepositTooLarge } from './totals';
 
 export interface ValidationContext extends InputContext {
   depositExceedsTotalMessage: string;
@@ -74,12 +74,12 @@ function createStepSchemas(context: InputContext): Record<WizardStep, z.ZodType>
 }
 
 function validateTotals(draft: OrderDraft, context: ValidationContext): DraftError[] {
-  const { subtotal, total, depositAmount } = computeDraftTotals(draft, context.currency);
+  const { subtotal, total } = computeDraftTotals(draft, context.currency);
   if (Math.max(subtotal, total) > MAX_AMOUNT) {
     const message = context.describeError({ kind: 'money', code: 'too_large' });
     return [{ step: 'payment', path: 'enteredTotal', message }];
   }
-  if (depositAmount > total) {
+  if (isDepositTooLarge(draft, context.currency)) {
     return [{ step: 'payment', path: 'deposit', message: context.depositExceedsTotalMessage }];
   }
   return [];
