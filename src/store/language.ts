@@ -10,11 +10,15 @@ export function startLanguageUpdates({ database, i18n, services }: AppContext): 
     const language = chosenLanguage ?? getDeviceLanguage(services);
     if (language !== i18n.language) await i18n.changeLanguage(language);
   }
+  function requestUpdate(): void {
+    // After a failed read the language stays as it is until the next foreground.
+    updateLanguage().catch(() => undefined);
+  }
   const stopSettingUpdates = database.subscribe((topics) => {
-    if (topics.has(getSettingTopic(LANGUAGE_SETTING))) void updateLanguage();
+    if (topics.has(getSettingTopic(LANGUAGE_SETTING))) requestUpdate();
   });
   const stopAppStateUpdates = services.appStateMonitor.subscribe((state) => {
-    if (state === 'active') void updateLanguage();
+    if (state === 'active') requestUpdate();
   });
   return () => {
     stopSettingUpdates();
