@@ -14,7 +14,7 @@ export const about = defineMessages({
       sharing: {
         title: 'What you share',
         condition: 'Only when you share or print',
-        text: 'Invoices, messages, lists, Excel files and backups go to the app or printer that you choose. A backup holds your whole order book and has no password. Calling, messaging or opening a map passes that number or address to the other app.',
+        text: 'Invoices, messages, lists, Excel files and backups go to the app or printer that you choose. A backup holds your whole order book and has no password. Calling or messaging passes that number to the other app.',
       },
       staff: {
         title: 'Staff',
@@ -71,7 +71,7 @@ export const about = defineMessages({
       sharing: {
         title: 'Những gì bạn chia sẻ',
         condition: 'Chỉ khi bạn chia sẻ hoặc in',
-        text: 'Phiếu thanh toán, tin nhắn, danh sách, tệp Excel và bản sao lưu được gửi tới ứng dụng hoặc máy in bạn chọn. Bản sao lưu chứa toàn bộ sổ đơn và không có mật khẩu. Khi gọi, nhắn tin hoặc mở bản đồ, số điện thoại hay địa chỉ đó được chuyển sang ứng dụng kia.',
+        text: 'Phiếu thanh toán, tin nhắn, danh sách, tệp Excel và bản sao lưu được gửi tới ứng dụng hoặc máy in bạn chọn. Bản sao lưu chứa toàn bộ sổ đơn và không có mật khẩu. Khi gọi hoặc nhắn tin, số điện thoại đó được chuyển sang ứng dụng kia.',
       },
       staff: {
         title: 'Nhân viên',
