@@ -8,6 +8,7 @@ const config: ExpoConfig = {
   version: '1.0.0',
   platforms: ['ios', 'android', 'web'],
   userInterfaceStyle: 'light',
+  android: { package: 'app.posybook' },
   web: { bundler: 'metro', output: 'single', favicon: '../assets/favicon.png' },
 };
 

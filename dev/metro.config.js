@@ -8,6 +8,10 @@ const config = getDefaultConfig(__dirname);
 config.watchFolders = [path.join(__dirname, '..')];
 // The browser preview runs SQLite as WebAssembly.
 config.resolver.assetExts.push('wasm');
+// As in the root config, so that modules load in the order of a release build.
+config.transformer.getTransformOptions = async () => ({
+  transform: { experimentalImportSupport: true, inlineRequires: true },
+});
 
 module.exports = withNativeWind(config, {
   input: '../global.css',

@@ -29,6 +29,12 @@ function readGeneratedFile(path: string): string {
 }
 
 describe('iOS', () => {
+  test('the iCloud container environment is set for internal builds', () => {
+    expect(readGeneratedFile('ios/Posybook/Posybook.entitlements')).toMatch(
+      /icloud-container-environment<\/key>\s*<string>Production</,
+    );
+  });
+
   test('the project has a widget extension target', () => {
     const project = readGeneratedFile('ios/Posybook.xcodeproj/project.pbxproj');
 

@@ -18,27 +18,27 @@ export function OwnerTabs(): ReactNode {
     <Tabs.Navigator screenOptions={useTabBarOptions()}>
       <Tabs.Screen
         name="Today"
-        component={TodayScreen}
+        getComponent={() => TodayScreen}
         options={createTabOptions(t('tabs.today'), 'today')}
       />
       <Tabs.Screen
         name="Calendar"
-        component={CalendarScreen}
+        getComponent={() => CalendarScreen}
         options={createTabOptions(t('tabs.calendar'), 'calendar')}
       />
       <Tabs.Screen
         name="Shopping"
-        component={ShoppingListScreen}
+        getComponent={() => ShoppingListScreen}
         options={createTabOptions(t('tabs.shopping'), 'basket')}
       />
       <Tabs.Screen
         name="Customers"
-        component={CustomersScreen}
+        getComponent={() => CustomersScreen}
         options={createTabOptions(t('tabs.customers'), 'people')}
       />
       <Tabs.Screen
         name="Stats"
-        component={StatsScreen}
+        getComponent={() => StatsScreen}
         options={createTabOptions(t('tabs.stats'), 'stats-chart')}
       />
     </Tabs.Navigator>

@@ -7,10 +7,10 @@ import { Stack } from './stack';
 
 export const ONBOARDING_SCREENS = (
   <>
-    <Stack.Screen name="Welcome" component={WelcomeScreen} />
-    <Stack.Screen name="ShopSetup" component={ShopSetupScreen} />
-    <Stack.Screen name="Restore" component={RestoreScreen} navigationKey="onboarding" />
-    <Stack.Screen name="JoinShop" component={JoinShopScreen} />
-    <Stack.Screen name="StaffSignIn" component={SignInScreen} navigationKey="onboarding" />
+    <Stack.Screen name="Welcome" getComponent={() => WelcomeScreen} />
+    <Stack.Screen name="ShopSetup" getComponent={() => ShopSetupScreen} />
+    <Stack.Screen name="Restore" getComponent={() => RestoreScreen} navigationKey="onboarding" />
+    <Stack.Screen name="JoinShop" getComponent={() => JoinShopScreen} />
+    <Stack.Screen name="StaffSignIn" getComponent={() => SignInScreen} navigationKey="onboarding" />
   </>
 );

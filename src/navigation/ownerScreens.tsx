@@ -25,32 +25,33 @@ import { TicketScreen } from '../screens/ticket/TicketScreen';
 import { OwnerTabs } from './OwnerTabs';
 import { Stack } from './stack';
 
+/** With Metro's inline requires, `getComponent` defers a screen's module until it first opens. */
 export const OWNER_SCREENS = (
   <>
-    <Stack.Screen name="Tabs" component={OwnerTabs} />
-    <Stack.Screen name="OrderDetail" component={OrderDetailScreen} />
-    <Stack.Screen name="Settings" component={SettingsScreen} />
-    <Stack.Screen name="ShopProfile" component={ShopProfileScreen} />
-    <Stack.Screen name="BankDetails" component={BankDetailsScreen} />
-    <Stack.Screen name="Invoice" component={InvoiceScreen} />
-    <Stack.Screen name="Debts" component={DebtsScreen} />
-    <Stack.Screen name="Statement" component={StatementScreen} />
-    <Stack.Screen name="OrderWizard" component={OrderWizardScreen} />
-    <Stack.Screen name="CustomerDetail" component={CustomerDetailScreen} />
-    <Stack.Screen name="EditCustomer" component={EditCustomerScreen} />
-    <Stack.Screen name="MergeCustomer" component={MergeCustomerScreen} />
-    <Stack.Screen name="Search" component={SearchScreen} />
-    <Stack.Screen name="Ticket" component={TicketScreen} />
-    <Stack.Screen name="RecentlyDeleted" component={RecentlyDeletedScreen} />
-    <Stack.Screen name="Plans" component={PlansScreen} />
-    <Stack.Screen name="Export" component={ExportScreen} />
-    <Stack.Screen name="About" component={AboutScreen} />
-    <Stack.Screen name="Reminders" component={RemindersScreen} />
-    <Stack.Screen name="Backup" component={BackupScreen} />
-    <Stack.Screen name="Restore" component={RestoreScreen} navigationKey="owner" />
-    <Stack.Screen name="CloudSync" component={CloudSyncScreen} />
-    <Stack.Screen name="Staff" component={StaffScreen} />
-    <Stack.Screen name="StaffSignIn" component={SignInScreen} navigationKey="owner" />
-    <Stack.Screen name="StaffActivity" component={ActivityScreen} />
+    <Stack.Screen name="Tabs" getComponent={() => OwnerTabs} />
+    <Stack.Screen name="OrderDetail" getComponent={() => OrderDetailScreen} />
+    <Stack.Screen name="Settings" getComponent={() => SettingsScreen} />
+    <Stack.Screen name="ShopProfile" getComponent={() => ShopProfileScreen} />
+    <Stack.Screen name="BankDetails" getComponent={() => BankDetailsScreen} />
+    <Stack.Screen name="Invoice" getComponent={() => InvoiceScreen} />
+    <Stack.Screen name="Debts" getComponent={() => DebtsScreen} />
+    <Stack.Screen name="Statement" getComponent={() => StatementScreen} />
+    <Stack.Screen name="OrderWizard" getComponent={() => OrderWizardScreen} />
+    <Stack.Screen name="CustomerDetail" getComponent={() => CustomerDetailScreen} />
+    <Stack.Screen name="EditCustomer" getComponent={() => EditCustomerScreen} />
+    <Stack.Screen name="MergeCustomer" getComponent={() => MergeCustomerScreen} />
+    <Stack.Screen name="Search" getComponent={() => SearchScreen} />
+    <Stack.Screen name="Ticket" getComponent={() => TicketScreen} />
+    <Stack.Screen name="RecentlyDeleted" getComponent={() => RecentlyDeletedScreen} />
+    <Stack.Screen name="Plans" getComponent={() => PlansScreen} />
+    <Stack.Screen name="Export" getComponent={() => ExportScreen} />
+    <Stack.Screen name="About" getComponent={() => AboutScreen} />
+    <Stack.Screen name="Reminders" getComponent={() => RemindersScreen} />
+    <Stack.Screen name="Backup" getComponent={() => BackupScreen} />
+    <Stack.Screen name="Restore" getComponent={() => RestoreScreen} navigationKey="owner" />
+    <Stack.Screen name="CloudSync" getComponent={() => CloudSyncScreen} />
+    <Stack.Screen name="Staff" getComponent={() => StaffScreen} />
+    <Stack.Screen name="StaffSignIn" getComponent={() => SignInScreen} navigationKey="owner" />
+    <Stack.Screen name="StaffActivity" getComponent={() => ActivityScreen} />
   </>
 );

@@ -13,11 +13,11 @@ export const STAFF_SCREENS = (
     navigationKey="staff"
     screenLayout={({ children }) => <JobCurrencyProvider>{children}</JobCurrencyProvider>}
   >
-    <Stack.Screen name="Jobs" component={JobsScreen} />
-    <Stack.Screen name="JobDetail" component={JobDetailScreen} />
-    <Stack.Screen name="JobInvoice" component={JobInvoiceScreen} />
-    <Stack.Screen name="StaffSettings" component={StaffSettingsScreen} />
-    <Stack.Screen name="StaffActivity" component={ActivityScreen} />
-    <Stack.Screen name="StaffSignIn" component={SignInScreen} />
+    <Stack.Screen name="Jobs" getComponent={() => JobsScreen} />
+    <Stack.Screen name="JobDetail" getComponent={() => JobDetailScreen} />
+    <Stack.Screen name="JobInvoice" getComponent={() => JobInvoiceScreen} />
+    <Stack.Screen name="StaffSettings" getComponent={() => StaffSettingsScreen} />
+    <Stack.Screen name="StaffActivity" getComponent={() => ActivityScreen} />
+    <Stack.Screen name="StaffSignIn" getComponent={() => SignInScreen} />
   </Stack.Group>
 );
