@@ -59,6 +59,8 @@ function withICloudContainer(config) {
       'com.apple.developer.icloud-container-identifiers': containerIds,
       'com.apple.developer.ubiquity-container-identifiers': containerIds,
       'com.apple.developer.icloud-services': ['CloudDocuments'],
+      // EAS passes this to Xcode, which cannot export an internal (ad hoc) build without it.
+      'com.apple.developer.icloud-container-environment': 'Production',
     });
     return modConfig;
   });
