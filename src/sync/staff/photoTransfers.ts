@@ -1,6 +1,7 @@
 import { ApiError } from '../../api/client';
 import { getPhoto, postPhoto } from '../../api/photos/photos.api';
 import type { PhotoFields, PhotoUpload } from '../../api/photos/photos.types';
+import { markPending } from '../../db/pendingChanges';
 import type { OutboxRejection } from '../../db/staffOutbox';
 import { deletePhotoDownload, queryPhotoDownloads } from '../../db/staffPhotoDownloads';
 import { PhotoError } from '../../services/photoStorage';
@@ -36,7 +37,11 @@ export async function downloadPhotos(link: StaffLink): Promise<void> {
     } catch (error) {
       if (!isPhotoUnavailable(error)) throw error;
     }
-    await link.write((transaction) => deletePhotoDownload(transaction, id));
+    await link.write(async (transaction) => {
+      await deletePhotoDownload(transaction, id);
+      // iCloud sync may have exported the record while this device still lacked its file.
+      await markPending(transaction, 'photo', [{ id }], 'staff');
+    });
   }
 }
 
