@@ -13,15 +13,20 @@ function createFailingClient(url: string | null = 'https://posybook.test') {
   };
 }
 
-test('a request carries the bearer token and a 15 s timeout', async () => {
+test('a request carries the bearer token', async () => {
   const { adapter, client } = createFailingClient();
 
   await expect(client.post('/invites')).rejects.toMatchObject({ code: 'unreachable' });
 
-  expect(adapter.mock.calls[0]?.[0]).toMatchObject({
-    timeout: 15_000,
-    headers: { Authorization: 'Bearer token-1' },
-  });
+  expect(adapter.mock.calls[0]?.[0].headers).toMatchObject({ Authorization: 'Bearer token-1' });
+});
+
+test('a request has a 15 s timeout', async () => {
+  const { adapter, client } = createFailingClient();
+
+  await expect(client.post('/invites')).rejects.toMatchObject({ code: 'unreachable' });
+
+  expect(adapter.mock.calls[0]?.[0].timeout).toBe(15_000);
 });
 
 test.each([

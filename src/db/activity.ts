@@ -3,7 +3,7 @@ import type { LocalChange } from '../domain/records';
 import type { Transaction } from './database';
 
 /** Overrides for an event that a staff member caused. */
-export type ActivityOrigin = Pick<ActivityEvent, 'id' | 'actorId' | 'actorName' | 'at'>;
+type ActivityOrigin = Pick<ActivityEvent, 'id' | 'actorId' | 'actorName' | 'at'>;
 
 /** Returns the change that logs `activity` on an order, by the owner and now unless `origin` is set. */
 export function createActivityChange(

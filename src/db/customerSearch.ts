@@ -3,14 +3,19 @@ import { queryCustomerSummaries } from './customerSummaries';
 import type { Reader } from './database';
 import { getPrefixBounds, IS_ACTIVE_CUSTOMER } from './sql';
 
-export interface CustomerSearch {
+interface CustomerSearch {
   /** From `parseCustomerQuery`. An empty list matches every customer. */
   prefixes: string[];
   limit: number;
   offset: number;
 }
 
-const SELECT_PREFIX_MATCHES = 'SELECT customer_id FROM customer_terms WHERE term >= ? AND term < ?';
+/** Selects the `customer_id`s that match every prefix. Bind `getPrefixBounds` of each in turn. */
+export function createPrefixMatchQuery(prefixes: readonly string[]): string {
+  return prefixes
+    .map(() => 'SELECT customer_id FROM customer_terms WHERE term >= ? AND term < ?')
+    .join(' INTERSECT ');
+}
 
 /** Returns a page of the customers that have a term for every prefix, in name order. */
 export function searchCustomers(
@@ -18,9 +23,7 @@ export function searchCustomers(
   { prefixes, limit, offset }: CustomerSearch,
 ): Promise<CustomerSummary[]> {
   const condition =
-    prefixes.length === 0
-      ? IS_ACTIVE_CUSTOMER
-      : `id IN (${prefixes.map(() => SELECT_PREFIX_MATCHES).join(' INTERSECT ')})`;
+    prefixes.length === 0 ? IS_ACTIVE_CUSTOMER : `id IN (${createPrefixMatchQuery(prefixes)})`;
   // The page is chosen first, so order totals are computed for its rows only.
   return queryCustomerSummaries(
     reader,

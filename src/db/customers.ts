@@ -38,7 +38,7 @@ export async function queryCustomerDetail(
   return { customer, ...totals };
 }
 
-export interface CustomerOrdersQuery {
+interface CustomerOrdersQuery {
   customerId: string;
   limit: number;
   offset: number;
@@ -59,7 +59,7 @@ export function queryCustomerOrders(
   );
 }
 
-export interface CustomerEdit {
+interface CustomerEdit {
   customerId: string;
   fields: Partial<CustomerProfile>;
 }
@@ -85,7 +85,7 @@ export async function deleteCustomer(
   return true;
 }
 
-export interface CustomerMerge {
+interface CustomerMerge {
   sourceId: string;
   targetId: string;
 }

@@ -46,7 +46,7 @@ function createDatabase(connection: SqlConnection, services: DatabaseServices): 
   const mutex = new Mutex();
   const listeners = new Set<(topics: ReadonlySet<Topic>) => void>();
 
-  async function write<Result>(
+  async function runWrite<Result>(
     operation: (transaction: Transaction) => Promise<Result>,
   ): Promise<Result> {
     const changedTopics = new Set<Topic>();
@@ -67,7 +67,7 @@ function createDatabase(connection: SqlConnection, services: DatabaseServices): 
 
   return {
     read: (operation) => mutex.runExclusive(() => operation(connection)),
-    write,
+    write: runWrite,
     subscribe(listener) {
       listeners.add(listener);
       return () => listeners.delete(listener);

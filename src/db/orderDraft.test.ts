@@ -16,7 +16,13 @@ describe('saving the draft as an order', () => {
     return context;
   }
 
-  test('clears the draft, also when a late change to it is stored afterwards', async () => {
+  test('clears the draft', async () => {
+    const { database } = await openDatabaseWithDraft();
+    await database.write((transaction) => saveDraftAsOrder(transaction, input));
+    expect(await database.read((reader) => readSetting(reader, ORDER_DRAFT_SETTING))).toBeNull();
+  });
+
+  test('ignores a late change to the draft', async () => {
     const { database } = await openDatabaseWithDraft();
     await database.write((transaction) => saveDraftAsOrder(transaction, input));
     await database.write((transaction) => storeDraft(transaction, draft));

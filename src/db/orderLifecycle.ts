@@ -109,7 +109,7 @@ export async function restoreOrder(transaction: Transaction, orderId: string): P
   ]);
 }
 
-export interface FeedbackEdit {
+interface FeedbackEdit {
   orderId: string;
   fields: Partial<Pick<Order, 'rating' | 'feedback'>>;
 }

@@ -7,6 +7,7 @@ import {
 } from '../domain/orderDraft/customerRanking';
 import type { PastProduct } from '../domain/orderDraft/pastProducts';
 import type { Recipient } from '../domain/orderDraft/recipient';
+import { createPrefixMatchQuery } from './customerSearch';
 import { queryCustomerSummaries } from './customerSummaries';
 import type { Reader } from './database';
 import {
@@ -23,7 +24,6 @@ const RECENT_ORDER_COUNT = 200;
 const RECENT_LINE_COUNT = 1000;
 const RECENT_CUSTOMER_ORDER_COUNT = 30;
 
-const SELECT_PREFIX_MATCHES = 'SELECT customer_id FROM customer_terms WHERE term >= ? AND term < ?';
 const HAS_PREFIX = `EXISTS (
   SELECT 1 FROM customer_terms
   WHERE customer_terms.customer_id = recent_orders.customer_id AND term >= ? AND term < ?
@@ -53,7 +53,7 @@ export async function suggestCustomers(
   if (rows.length < SUGGESTION_CANDIDATE_COUNT) {
     rows = await reader.query<{ id: string }>(
       `SELECT DISTINCT matches.customer_id AS id
-       FROM (${prefixes.map(() => SELECT_PREFIX_MATCHES).join(' INTERSECT ')}) AS matches
+       FROM (${createPrefixMatchQuery(prefixes)}) AS matches
        ORDER BY (
          SELECT max(due_at) FROM orders INDEXED BY orders_by_customer
          WHERE orders.customer_id = matches.customer_id AND ${IS_ACTIVE_ORDER}

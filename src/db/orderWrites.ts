@@ -10,6 +10,7 @@ import { applyChanges } from './applyChanges';
 import type { Reader, Transaction } from './database';
 import { readSetting } from './deviceSettings';
 import { createPaymentChanges, voidPayment } from './payments';
+import { createPhotoChanges } from './photos';
 import { findEntity, getEntity, queryEntities } from './records';
 import { queryOneRow } from './sql';
 
@@ -99,7 +100,7 @@ async function resolveCustomer(
   if (id === null && currentCustomer?.name === name && currentCustomer.phone === phone) {
     return { id: currentCustomer.id, name, changes: [] };
   }
-  const customer = id === null ? null : await findActiveCustomer(transaction, id);
+  const customer = id === null ? null : await findSurvivingCustomer(transaction, id);
   if (customer) {
     const changes: LocalChange[] = isPhoneChanged
       ? [{ type: 'customer', id: customer.id, fields: { phone } }]
@@ -120,7 +121,7 @@ async function resolveCustomer(
 }
 
 /** Follows merges, since a draft can outlive its customer. Returns null for a deleted customer. */
-async function findActiveCustomer(reader: Reader, id: string): Promise<Customer | null> {
+async function findSurvivingCustomer(reader: Reader, id: string): Promise<Customer | null> {
   const visitedIds = new Set<string>();
   let customer = await findEntity(reader, 'customer', id);
   while (customer?.mergedIntoId && !visitedIds.has(customer.id)) {
@@ -179,16 +180,5 @@ function createSamplePhotoChanges(
   { orderId, samplePhotoId }: OrderInput,
 ): LocalChange[] {
   if (samplePhotoId === null) return [];
-  const fields: FieldsOf<'photo'> = {
-    orderId,
-    kind: 'sample',
-    remoteKey: null,
-    takenBy: null,
-    createdAt: transaction.now,
-    deletedAt: null,
-  };
-  return [
-    { type: 'photo', id: samplePhotoId, fields },
-    createActivityChange(transaction, orderId, { action: 'photo_added', photoKind: 'sample' }),
-  ];
+  return createPhotoChanges(transaction, { orderId, photoId: samplePhotoId, kind: 'sample' });
 }

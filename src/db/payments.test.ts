@@ -29,12 +29,19 @@ test('a payment that is submitted twice is written once', async () => {
   expect((await readOrder(database)).paidAmount).toBe(100_000);
 });
 
-test('a cancelled order leaves the unpaid list and keeps its payment', async () => {
+test('a cancelled order leaves the unpaid list', async () => {
   const { database } = await openShop(buildPayment());
 
   await database.write((transaction) => cancelOrder(transaction, 'order-1'));
 
   expect(await database.read(queryUnpaidTotals)).toEqual({ orderCount: 0, amount: 0 });
+});
+
+test('a cancelled order keeps its payment', async () => {
+  const { database } = await openShop(buildPayment());
+
+  await database.write((transaction) => cancelOrder(transaction, 'order-1'));
+
   expect((await readOrder(database)).payments).toMatchObject([{ amount: 200_000, voidedAt: null }]);
 });
 

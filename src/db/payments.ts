@@ -15,7 +15,7 @@ import { queryOrderDetail } from './orderDetail';
 import { cancelOrder } from './orderLifecycle';
 import { findEntity, getEntity } from './records';
 
-export type NewPayment = Omit<Payment, 'voidedAt'>;
+type NewPayment = Omit<Payment, 'voidedAt'>;
 
 interface OrderPayment extends PaymentEntry {
   orderId: string;

@@ -4,16 +4,22 @@ import {
   RECOVERED_PHOTO_SETTING,
   type CapturedPhoto,
 } from '../domain/photoCapture';
+import type { LocalChange } from '../domain/records';
 import { createActivityChange } from './activity';
 import { applyChanges } from './applyChanges';
 import type { Reader, Transaction } from './database';
 import { readSetting, writeSetting } from './deviceSettings';
 import { findEntity } from './records';
 
-export async function addPhoto(
+interface OrderPhoto extends CapturedPhoto {
+  orderId: string;
+}
+
+/** Returns the record of a photo that the owner took, and its activity event. */
+export function createPhotoChanges(
   transaction: Transaction,
-  { orderId, photoId, kind }: CapturedPhoto & { orderId: string },
-): Promise<void> {
+  { orderId, photoId, kind }: OrderPhoto,
+): LocalChange[] {
   const fields = {
     orderId,
     kind,
@@ -22,10 +28,14 @@ export async function addPhoto(
     createdAt: transaction.now,
     deletedAt: null,
   };
-  await applyChanges(transaction, [
+  return [
     { type: 'photo', id: photoId, fields },
     createActivityChange(transaction, orderId, { action: 'photo_added', photoKind: kind }),
-  ]);
+  ];
+}
+
+export async function addPhoto(transaction: Transaction, photo: OrderPhoto): Promise<void> {
+  await applyChanges(transaction, createPhotoChanges(transaction, photo));
 }
 
 export async function markPhotoDeleted(transaction: Transaction, photoId: string): Promise<void> {
@@ -59,15 +69,15 @@ export async function trackDraftPhoto(transaction: Transaction, photoId: string)
 
 export async function untrackDraftPhotos(
   transaction: Transaction,
-  settledIds: readonly string[],
+  releasedIds: readonly string[],
 ): Promise<void> {
   const photoIds = await readSetting(transaction, DRAFT_PHOTO_IDS_SETTING);
-  const remainingIds = photoIds.filter((photoId) => !settledIds.includes(photoId));
+  const remainingIds = photoIds.filter((photoId) => !releasedIds.includes(photoId));
   await writeSetting(transaction, DRAFT_PHOTO_IDS_SETTING, remainingIds);
 }
 
 /** Returns the tracked photos that no draft holds any more, and whether an order took each. */
-export async function querySettledDraftPhotos(
+export async function queryReleasedDraftPhotos(
   reader: Reader,
 ): Promise<{ photoId: string; hasRecord: boolean }[]> {
   const heldIds = [

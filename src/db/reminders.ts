@@ -5,7 +5,7 @@ import type { Reader } from './database';
 import { IS_OPEN_ORDER, IS_UNPAID_ORDER, queryOneRow } from './sql';
 
 /** Four peak days. */
-export const MAX_REMINDER_ORDERS = 600;
+const MAX_REMINDER_ORDERS = 600;
 /** iOS allows an app about five live activities. */
 const MAX_DELIVERIES_IN_PROGRESS = 5;
 

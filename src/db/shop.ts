@@ -5,7 +5,7 @@ import type { Reader, Transaction } from './database';
 import { queryEntities } from './records';
 import { queryOneRow } from './sql';
 
-export type NewShop = Pick<Shop, 'name' | 'phone' | 'currency' | 'bankAccount'>;
+type NewShop = Pick<Shop, 'name' | 'phone' | 'currency' | 'bankAccount'>;
 
 /** Returns null until onboarding is complete. */
 export async function queryShop(reader: Reader): Promise<Shop | null> {

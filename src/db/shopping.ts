@@ -69,7 +69,7 @@ async function queryBoughtStems(reader: Reader, orderIdList: string): Promise<Bo
   return Object.fromEntries(rows.map((row) => [row.flowerKey, JSON.parse(row.stemsByOrderId)]));
 }
 
-export interface ShoppingOrdersQuery {
+interface ShoppingOrdersQuery {
   orderIds: string[];
   limit: number;
   offset: number;
@@ -87,7 +87,7 @@ export function queryShoppingOrders(
   );
 }
 
-export interface RowCheck {
+interface RowCheck {
   /** The row as the user saw it, so stems that were added since then stay to be bought. */
   row: Pick<ShoppingRow, 'flowerKey' | 'stemsByOrderId'>;
   isBought: boolean;

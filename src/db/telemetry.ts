@@ -10,7 +10,7 @@ import type { DeviceSetting } from '../domain/deviceSetting';
 import type { Reader, Transaction } from './database';
 import { getSettingTopic, readSetting, writeSetting } from './deviceSettings';
 
-export type TelemetryQueue = Pick<TelemetryBatch, 'counts' | 'crashes'>;
+type TelemetryQueue = Pick<TelemetryBatch, 'counts' | 'crashes'>;
 
 /** Null while analytics is off, so one write both turns it off and discards what is queued. */
 const QUEUE_SETTING: DeviceSetting<TelemetryQueue | null> = {

@@ -14,7 +14,7 @@ export interface CalendarDay {
   peakDay: PeakDay | null;
 }
 
-export interface DayGroup<Row> {
+interface DayGroup<Row> {
   dayStart: number;
   rows: Row[];
 }

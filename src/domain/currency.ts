@@ -11,7 +11,7 @@ export const CURRENCY_CODES = [
   'THB',
 ] as const;
 
-export type CurrencyCode = (typeof CURRENCY_CODES)[number];
+type CurrencyCode = (typeof CURRENCY_CODES)[number];
 
 interface Currency {
   symbol: string;

@@ -10,7 +10,7 @@ import {
 import { MAX_NAME_LENGTH, MAX_NOTE_LENGTH } from './limits';
 
 export type CustomerProfile = Pick<Customer, 'name' | 'phone' | 'note'>;
-export type CustomerFormValues = Record<keyof CustomerProfile, string>;
+type CustomerFormValues = Record<keyof CustomerProfile, string>;
 
 export interface CustomerDetail {
   customer: Customer;

@@ -1,7 +1,7 @@
 import { removeCallingCode } from './phone';
 import { convertFullWidthCharacters, countCharacters, foldText, splitSearchTerms } from './text';
 
-export const MIN_SUGGESTION_LENGTH = 2;
+const MIN_SUGGESTION_LENGTH = 2;
 
 /** Bound the cost of a pasted paragraph, since each prefix is one index lookup. */
 const MAX_QUERY_LENGTH = 200;

@@ -20,7 +20,7 @@ export interface Statement {
   orderCount: number;
 }
 
-export interface Allocation {
+interface Allocation {
   orderId: string;
   amount: number;
 }

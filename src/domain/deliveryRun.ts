@@ -1,4 +1,4 @@
-import { describeLines, formatOrderNumber } from './order';
+import { computeAmountToCollect, describeLines, formatOrderNumber, hasRecipient } from './order';
 import type { OrderDetail } from './orderDetail';
 
 /** What a hired driver may know about one delivery. */
@@ -19,7 +19,7 @@ export function listDeliveryStops(details: readonly OrderDetail[]): DeliveryStop
     .filter(({ order, status }) => order.fulfilment === 'delivery' && status !== 'cancelled')
     .sort((first, second) => first.order.dueAt - second.order.dueAt)
     .map(({ order, customer, dueAmount }) => {
-      const buyer = order.recipientName === null && order.recipientPhone === null ? customer : null;
+      const buyer = hasRecipient(order) ? null : customer;
       return {
         displayNumber: formatOrderNumber(order),
         dueAt: order.dueAt,
@@ -27,7 +27,7 @@ export function listDeliveryStops(details: readonly OrderDetail[]): DeliveryStop
         recipientName: buyer?.name ?? order.recipientName,
         recipientPhone: buyer?.phone ?? order.recipientPhone,
         address: order.address,
-        amountToCollect: order.isCollectedOnDelivery ? Math.max(0, dueAmount) : 0,
+        amountToCollect: computeAmountToCollect(order, dueAmount),
       };
     });
 }

@@ -114,11 +114,20 @@ describe('suggestFlowerNames', () => {
     expect(suggestFlowerNames('tulip', 'en', 3)).toEqual(['tulip', 'red tulip', 'pink tulip']);
   });
 
-  test('returns at most the limit, and only catalogue names', () => {
-    const property = fc.property(fc.stringMatching(/^[a-z ]{0,6}$/), (query) => {
-      const names = suggestFlowerNames(query, 'vi', 5);
-      return names.length <= 5 && names.every((name) => matchFlowerName(name).flowerId !== null);
-    });
+  const queries = fc.stringMatching(/^[a-z ]{0,6}$/);
+
+  test('returns at most the limit', () => {
+    const property = fc.property(
+      queries,
+      (query) => suggestFlowerNames(query, 'vi', 5).length <= 5,
+    );
+    fc.assert(property, { seed: 1 });
+  });
+
+  test('returns only catalogue names', () => {
+    const property = fc.property(queries, (query) =>
+      suggestFlowerNames(query, 'vi', 5).every((name) => matchFlowerName(name).flowerId !== null),
+    );
     fc.assert(property, { seed: 1 });
   });
 });

@@ -13,8 +13,7 @@ export type MoneyErrorCode =
   'empty' | 'invalid_format' | 'negative' | 'too_large' | 'ambiguous' | 'currency_mismatch';
 
 /** An `ambiguous` error has `candidates`, in minor units and most likely first. */
-export type ParseMoneyResult =
-  { minorUnits: number } | { error: MoneyErrorCode; candidates?: number[] };
+type ParseMoneyResult = { minorUnits: number } | { error: MoneyErrorCode; candidates?: number[] };
 
 const MAX_INPUT_LENGTH = 64;
 /** What is copied along with an amount: quotes, emoji, a credit's plus sign and end punctuation. */

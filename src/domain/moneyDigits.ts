@@ -1,5 +1,5 @@
 /** A decimal number kept as digit strings, so scaling it involves no floating-point rounding. */
-export interface DecimalDigits {
+interface DecimalDigits {
   whole: string;
   fraction: string;
 }

@@ -4,7 +4,7 @@ export const FULFILMENTS = ['delivery', 'pickup'] as const;
 
 export type Fulfilment = (typeof FULFILMENTS)[number];
 
-export interface FlowerItem {
+interface FlowerItem {
   name: string;
   /** Stems in one unit of the line. */
   stems: number;
@@ -87,10 +87,30 @@ export function computeDueAmount(status: OrderStatus, total: number, paidAmount:
   return status === 'cancelled' ? 0 : total - paidAmount;
 }
 
+/** What a driver or staff member asks the recipient for. Flowers are often a gift, so it may be 0. */
+export function computeAmountToCollect(
+  order: Pick<Order, 'isCollectedOnDelivery'>,
+  dueAmount: number,
+): number {
+  return order.isCollectedOnDelivery ? Math.max(0, dueAmount) : 0;
+}
+
+/** False when the order goes to its customer. */
+export function hasRecipient(order: Pick<Order, 'recipientName' | 'recipientPhone'>): boolean {
+  return order.recipientName !== null || order.recipientPhone !== null;
+}
+
 /** Joins lines as "12 × Hydrangea box, Sunflower basket". */
 export function describeLines(lines: readonly Pick<OrderLine, 'qty' | 'description'>[]): string {
   return lines
     .map((line) => (line.qty === 1 ? line.description : `${line.qty} × ${line.description}`))
+    .join(', ');
+}
+
+/** Joins the flowers of one unit of each line as "20 red rose, 5 lily". */
+export function describeFlowers(lines: readonly Pick<OrderLine, 'flowers'>[]): string {
+  return lines
+    .flatMap((line) => line.flowers.map(({ name, stems }) => `${stems} ${name}`))
     .join(', ');
 }
 

@@ -1,6 +1,6 @@
 import { parseCustomerQuery } from './customerSearch';
 import type { OrderStatus } from './status';
-import { foldText } from './text';
+import { foldText, WORD } from './text';
 
 export interface OrderSearch {
   text: string;
@@ -10,7 +10,7 @@ export interface OrderSearch {
   isUnpaidOnly: boolean;
 }
 
-export interface ParsedOrderQuery {
+interface ParsedOrderQuery {
   /** Each must occur in an order's search text. */
   substrings: string[];
   /** The order with this number comes first. */
@@ -19,7 +19,6 @@ export interface ParsedOrderQuery {
   phrase: string | null;
 }
 
-const WORD = /[\p{L}\p{N}][\p{L}\p{N}\p{M}]*/gu;
 /** Long enough to be the last digits of a phone. */
 const DIGIT_RUN = /^\d{3,}$/;
 /** "1042", "#1042B", or "DH1042" as a bank transfer's note has it. */

@@ -23,7 +23,7 @@ const LUNAR_OCCASIONS = {
   '23/12': 'kitchenGods',
 } as const;
 
-export type Occasion =
+type Occasion =
   | (typeof SOLAR_OCCASIONS)[keyof typeof SOLAR_OCCASIONS]
   | (typeof LUNAR_OCCASIONS)[keyof typeof LUNAR_OCCASIONS]
   | 'mothersDay';

@@ -10,7 +10,7 @@ import { normalizeText } from './text';
 export type PhoneErrorCode =
   'empty' | 'invalid_format' | 'too_short' | 'too_long' | 'multiple_numbers';
 
-export type NormalizePhoneResult =
+type NormalizePhoneResult =
   { phone: string; warning?: 'invalid_number' } | { error: PhoneErrorCode };
 
 const DEFAULT_REGION = 'VN';

@@ -2,6 +2,9 @@ export const PHOTO_KINDS = ['sample', 'finished', 'delivery'] as const;
 
 export type PhotoKind = (typeof PHOTO_KINDS)[number];
 
+/** Ids become file names and also arrive from backups and other devices. */
+export const PHOTO_ID_PATTERN = /^[\w-]{1,64}$/;
+
 /** The image files are named after `id`, so no path is stored or synced. */
 export interface Photo {
   id: string;

@@ -6,7 +6,7 @@ import type { Photo } from './photo';
 import type { Shop } from './shop';
 
 /** The stems bought for one shopping-list row of one order. The id is `<orderId>:<flowerKey>`. */
-export interface ShoppingCheck {
+interface ShoppingCheck {
   id: string;
   orderId: string;
   flowerKey: string;

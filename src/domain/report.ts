@@ -40,7 +40,7 @@ export interface ReportRows {
 }
 
 /** One customer's totals within the report's period. */
-export interface ReportCustomer {
+interface ReportCustomer {
   name: string | null;
   phone: string | null;
   orderCount: number;

@@ -1,4 +1,4 @@
-import type { Order } from './order';
+import { hasRecipient, type Order } from './order';
 import { getNextStatus, getPreviousStatus, type ProgressStatus } from './status';
 
 export interface StaffPermissions {
@@ -45,6 +45,5 @@ export function findStaffDenial(
 export function canShareCustomerPhone(
   order: Pick<Order, 'fulfilment' | 'recipientName' | 'recipientPhone'>,
 ): boolean {
-  const hasRecipient = order.recipientName !== null || order.recipientPhone !== null;
-  return order.fulfilment === 'pickup' || !hasRecipient;
+  return order.fulfilment === 'pickup' || !hasRecipient(order);
 }

@@ -16,7 +16,7 @@ export interface PeriodTotals {
   outstanding: number;
 }
 
-export interface RevenueBucket {
+interface RevenueBucket {
   start: number;
   revenue: number;
 }

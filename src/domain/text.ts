@@ -3,7 +3,7 @@ const INVISIBLE_CHARACTERS =
   /[\u0000-\u0008\u000e-\u001f\u007f-\u009f\u00ad\u061c\u200b\u200e\u200f\u202a-\u202e\u2060\u2066-\u2069\ufeff]/g;
 const LINE_BREAK = /\r\n|[\n\r\u2028\u2029]/;
 const COMBINING_MARKS = /[\u0300-\u036f]/g;
-const WORD = /[\p{L}\p{N}][\p{L}\p{N}\p{M}]*/gu;
+export const WORD = /[\p{L}\p{N}][\p{L}\p{N}\p{M}]*/gu;
 const LETTER = /\p{L}/u;
 const FULL_WIDTH_CHARACTERS = /[\uff01-\uff5e\uffe0-\uffe6]/g;
 

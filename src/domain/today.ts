@@ -45,7 +45,7 @@ export const DEFAULT_TODAY_FILTER: TodayFilter = {
   status: null,
 };
 
-export interface TodayGroups {
+interface TodayGroups {
   lateOrders: OrderSummary[];
   /** Includes overdue orders beyond the loaded page. */
   lateCount: number;

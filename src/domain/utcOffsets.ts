@@ -33,6 +33,6 @@ export function getLocalDayNumber(time: number): number {
   return Math.floor((time + getUtcOffsetMs(time)) / DAY_MS);
 }
 
-function getUtcOffsetMs(time: number): number {
+export function getUtcOffsetMs(time: number): number {
   return 0 - new Date(time).getTimezoneOffset() * MINUTE_MS;
 }

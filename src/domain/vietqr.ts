@@ -19,7 +19,7 @@ export interface Transfer {
 export type TransferErrorCode =
   'unsupported_currency' | 'invalid_bin' | 'invalid_account' | 'invalid_amount';
 
-export class TransferError extends Error {
+class TransferError extends Error {
   constructor(
     readonly code: TransferErrorCode,
     message: string,

@@ -1,6 +1,7 @@
 import type { TFunction } from 'i18next';
 
 import { getDayStart } from '../domain/dates';
+import { describeFlowers } from '../domain/order';
 import { PAYMENT_METHODS } from '../domain/payment';
 import type { Period } from '../domain/period';
 import {
@@ -24,7 +25,7 @@ import {
   type Sheet,
 } from './cells';
 
-export interface Report extends ReportRows {
+interface Report extends ReportRows {
   shop: Shop;
   period: Period;
   totals: PeriodTotals;
@@ -141,9 +142,6 @@ function buildOrderSheet(orders: ReportOrder[], { t, formatters, currency }: She
 }
 
 function buildLineSheet(lines: ReportLine[], { t, currency }: SheetContext): Sheet {
-  function describeFlowers({ flowers }: ReportLine): string {
-    return flowers.map(({ name, stems }) => `${stems} ${name}`).join(', ');
-  }
   return buildTable(t, 'lines', lines, [
     ['orderNumber', SHORT_WIDTH, (line) => createTextCell(line.displayNumber)],
     ['dueAt', TIME_WIDTH, (line) => createTimeCell(line.dueAt)],
@@ -151,7 +149,7 @@ function buildLineSheet(lines: ReportLine[], { t, currency }: SheetContext): She
     ['quantity', SHORT_WIDTH, (line) => createCountCell(line.qty)],
     ['unitPrice', AMOUNT_WIDTH, (line) => createMoneyCell(line.unitPrice, currency)],
     ['lineAmount', AMOUNT_WIDTH, (line) => createMoneyCell(line.qty * line.unitPrice, currency)],
-    ['flowers', TEXT_WIDTH, (line) => createTextCell(describeFlowers(line))],
+    ['flowers', TEXT_WIDTH, (line) => createTextCell(describeFlowers([line]))],
   ]);
 }
 

@@ -1,7 +1,8 @@
 import type { CellObject } from 'xlsx';
 
 import { getMinorDigits } from '../domain/currency';
-import { DAY_MS, MINUTE_MS } from '../domain/dates';
+import { DAY_MS } from '../domain/dates';
+import { getUtcOffsetMs } from '../domain/utcOffsets';
 
 /** Undefined is an empty cell. */
 export type Cell = CellObject | undefined;
@@ -38,6 +39,6 @@ export function createMoneyCell(minorUnits: number, currency: string): Cell {
  * zone's offset of 1899, which puts Vietnamese times off by 30 seconds.
  */
 export function createDateCell(time: number, format: 'dd/mm/yyyy' | 'dd/mm/yyyy hh:mm'): Cell {
-  const localTime = time - new Date(time).getTimezoneOffset() * MINUTE_MS;
+  const localTime = time + getUtcOffsetMs(time);
   return { t: 'n', v: localTime / DAY_MS + UNIX_EPOCH_SERIAL, z: format };
 }

@@ -13,7 +13,7 @@ import { createFormatters } from '../i18n/formatters';
 import { buildSheets } from './buildSheets';
 import { writeWorkbook } from './writeWorkbook';
 
-export interface ReportFile {
+interface ReportFile {
   name: string;
   bytes: Uint8Array;
 }

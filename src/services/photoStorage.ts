@@ -1,9 +1,10 @@
+import { PHOTO_ID_PATTERN } from '../domain/photo';
 import type { Unsubscribe } from './device';
 
 export type PhotoSize = 'full' | 'thumbnail';
 
 /** The longer side of each stored JPEG, in pixels. */
-export const MAX_PHOTO_SIDES: Record<PhotoSize, number> = { full: 1600, thumbnail: 360 };
+const MAX_PHOTO_SIDES: Record<PhotoSize, number> = { full: 1600, thumbnail: 360 };
 export const JPEG_QUALITY = 0.8;
 
 export type PhotoErrorCode = 'unreadable_image' | 'storage_full';
@@ -19,12 +20,11 @@ export class PhotoError extends Error {
 }
 
 /** A JPEG and a thumbnail per photo id. A failed write rejects and leaves neither file. */
-export interface PhotoFiles {
+interface PhotoFiles {
   /** Re-encodes any image to a JPEG within `MAX_PHOTO_SIDES`, without its metadata. */
   importImage(photoId: string, sourceUri: string): Promise<void>;
   /** Stores a JPEG from a backup or another device unchanged, and derives its thumbnail. */
   writeBytes(photoId: string, bytes: Uint8Array): Promise<void>;
-  /** Like `writeBytes`, from a local file that the caller keeps. */
   /** Returns a URI to show, share or upload, or null while the file is missing. Never store it. */
   getUri(photoId: string, size: PhotoSize): string | null;
   readBytes(photoId: string): Promise<Uint8Array | null>;
@@ -34,7 +34,7 @@ export interface PhotoFiles {
 }
 
 /** `changed`: the files were written or deleted. `requested`: a screen needs a missing photo. */
-export interface PhotoEvent {
+interface PhotoEvent {
   type: 'changed' | 'requested';
   photoId: string;
 }
@@ -44,9 +44,6 @@ export interface PhotoStorage extends PhotoFiles {
   requestPhoto(photoId: string): void;
   subscribe(listener: (event: PhotoEvent) => void): Unsubscribe;
 }
-
-/** Ids become file names and also arrive from backups and other devices. */
-const PHOTO_ID_PATTERN = /^[\w-]{1,64}$/;
 
 /** Adds id validation and change events to `files`. */
 export function createPhotoStorage(files: PhotoFiles): PhotoStorage {
@@ -77,7 +74,7 @@ export function createPhotoStorage(files: PhotoFiles): PhotoStorage {
   };
 }
 
-export interface Dimensions {
+interface Dimensions {
   width: number;
   height: number;
 }

@@ -5,7 +5,7 @@ import { loadAppContext, type AppContext } from './appContext';
 import { reconcileReminders } from './reminders/reconcileReminders';
 
 /** Work that the system runs now and then while the app is closed. iOS allows it little time. */
-export type BackgroundJob = (context: AppContext) => Promise<unknown>;
+type BackgroundJob = (context: AppContext) => Promise<unknown>;
 
 const refreshReminders: BackgroundJob = (context) => reconcileReminders(context, 'all');
 

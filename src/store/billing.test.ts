@@ -15,10 +15,14 @@ async function checkHasPro(context: AppContext): Promise<boolean> {
   return context.database.read((reader) => readHasPro(reader, context.services.clock.getTime()));
 }
 
-test('a shop that bought nothing has no Pro, and its check needs no network', async () => {
+test('a shop that bought nothing has no Pro', async () => {
+  expect(await checkHasPro(await openTestDatabase())).toBe(false);
+});
+
+test('the check for a shop that bought nothing needs no network', async () => {
   const context = await openTestDatabase();
   const getPlans = jest.spyOn(context.services.billing, 'getPlans');
-  expect(await checkHasPro(context)).toBe(false);
+  await checkHasPro(context);
   expect(getPlans).not.toHaveBeenCalled();
 });
 

@@ -3,7 +3,7 @@ import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 import type { OrderDraft } from '../domain/orderDraft/draft';
 
 /** `unchanged`: nothing to store yet. `submitted`: the draft has become an order. */
-export type DraftStatus = 'unchanged' | 'stored' | 'store_failed' | 'submitted';
+type DraftStatus = 'unchanged' | 'stored' | 'store_failed' | 'submitted';
 
 interface OrderDraftState {
   draft: OrderDraft | null;

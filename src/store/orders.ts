@@ -13,7 +13,7 @@ import { databaseApi, defineMutation, defineQuery } from './api';
 /** The topics that an `OrderSummary` is read from. */
 export const ORDER_SUMMARY_TOPICS: Topic[] = ['order', 'customer', 'photo'];
 
-export const ordersApi = databaseApi.injectEndpoints({
+const ordersApi = databaseApi.injectEndpoints({
   endpoints: (build) => ({
     getToday: defineQuery(build, queryToday, ORDER_SUMMARY_TOPICS),
     getOrderDetail: defineQuery(build, queryOrderDetail, [

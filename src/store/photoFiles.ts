@@ -2,7 +2,7 @@ import { getSettingTopic, readSetting, writeSetting } from '../db/deviceSettings
 import {
   markPhotoDeleted,
   queryDeletedPhotoIds,
-  querySettledDraftPhotos,
+  queryReleasedDraftPhotos,
   trackDraftPhoto,
   untrackDraftPhotos,
 } from '../db/photos';
@@ -18,7 +18,7 @@ import type { Unsubscribe } from '../services/device';
 import type { ImageSource, PickResult } from '../services/imagePicker';
 import type { AppContext } from './appContext';
 
-export type CaptureResult =
+type CaptureResult =
   { status: 'stored'; photoId: string } | Exclude<PickResult, { status: 'picked' }>;
 
 /** How far back a launch looks for photos that another device removed. */
@@ -103,7 +103,7 @@ async function deletePhotosOfClosedDraft(context: AppContext): Promise<void> {
 }
 
 async function deleteAbandonedDraftPhotos({ database, services }: AppContext): Promise<void> {
-  const photos = await database.read(querySettledDraftPhotos);
+  const photos = await database.read(queryReleasedDraftPhotos);
   if (photos.length === 0) return;
   for (const { photoId, hasRecord } of photos) {
     if (!hasRecord) await services.photoStorage.deletePhoto(photoId);

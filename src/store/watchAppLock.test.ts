@@ -19,12 +19,16 @@ function openSystemUi({ systemUiMonitor }: Services): void {
 beforeEach(() => jest.useFakeTimers());
 afterEach(() => jest.useRealTimers());
 
-test('locks in the background, and prompts only after the return', () => {
+test('locks in the background', () => {
   const { listener, setState } = startWatching();
   setState('background');
-  expect([listener.onLock.mock.calls.length, listener.onPromptDue.mock.calls.length]).toEqual([
-    1, 0,
-  ]);
+  expect(listener.onLock).toHaveBeenCalledTimes(1);
+});
+
+test('prompts only after the return from the background', () => {
+  const { listener, setState } = startWatching();
+  setState('background');
+  expect(listener.onPromptDue).not.toHaveBeenCalled();
   setState('active');
   expect(listener.onPromptDue).toHaveBeenCalledTimes(1);
 });

@@ -5,7 +5,7 @@ import type { Services } from '../services/services';
 /** A share sheet can lead into another app, so its exemption from locking is limited. */
 export const SYSTEM_UI_TIMEOUT_MS = 2 * MINUTE_MS;
 
-export interface AppLockListener {
+interface AppLockListener {
   onLock(): void;
   /** The app is locked and in the foreground. Called once for each opening. */
   onPromptDue(): void;

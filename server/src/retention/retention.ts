@@ -1,3 +1,4 @@
+import { CLOSED_JOB_RETENTION_DAYS } from '../../../src/api/jobs/jobs.types';
 import type { ServerContext } from '../context';
 import { deleteOrphanedPhotoFiles } from '../photos/orphanedFiles';
 import { DAY_MS } from '../time';
@@ -5,7 +6,7 @@ import { DAY_MS } from '../time';
 const QUEUE_NAME = 'retention';
 const HOURLY_CRON = '0 * * * *';
 
-const CLOSED_JOB_RETENTION_MS = 7 * DAY_MS;
+const CLOSED_JOB_RETENTION_MS = CLOSED_JOB_RETENTION_DAYS * DAY_MS;
 
 /** Codes and invites outlive their expiry, so that they are reported as expired, not unknown. */
 const EXPIRING_TABLES = [

@@ -8,7 +8,7 @@ export const SIGN_IN_CODE_LIFETIME_MINUTES = 10;
 
 export const emailSchema = z.string().trim().toLowerCase().max(254).pipe(z.email());
 
-export const signInCodeSchema = z
+const signInCodeSchema = z
   .string()
   .overwrite((code) => code.replace(/\s/g, ''))
   .regex(new RegExp(`^\\d{${SIGN_IN_CODE_LENGTH}}$`));

@@ -16,6 +16,9 @@ import { createTextSchema, idSchema, phoneSchema, timeSchema } from '../common/c
 import { jobPhotoSchema } from '../photos/photos.types';
 import { serverShopSchema, staffMemberSchema } from '../staff/staff.types';
 
+/** The server deletes a delivered or cancelled job this long after the owner has fetched it. */
+export const CLOSED_JOB_RETENTION_DAYS = 7;
+
 const statusSchema = z.enum(PROGRESS_STATUSES);
 
 const jobLineSchema = z.object({

@@ -6,7 +6,7 @@ import { isBlank, type OrderDraft } from './draft';
 export type CustomerContact = Pick<Customer, 'id' | 'name' | 'phone'>;
 
 /** What must happen before the draft's customer can be saved. */
-export type CustomerCheck =
+type CustomerCheck =
   | { kind: 'settled' }
   | { kind: 'match'; customer: CustomerContact }
   | { kind: 'shared_phone'; customers: CustomerContact[] }

@@ -1,10 +1,10 @@
 import type { EditableValues, FieldEdit } from '../activity';
 import { pickChangedFields } from '../merge';
-import { computeTotal, describeLines } from '../order';
+import { computeTotal, describeFlowers, describeLines } from '../order';
 import type { OrderDraft } from './draft';
 import type { OrderFormFields } from './orderInput';
 
-export interface EditableOrder extends OrderFormFields {
+interface EditableOrder extends OrderFormFields {
   customerName: string;
 }
 
@@ -24,9 +24,7 @@ function getEditableValues(order: EditableOrder): EditableValues {
   return {
     customerName: order.customerName,
     products: describeLines(lines),
-    flowers: lines
-      .flatMap((line) => line.flowers.map(({ name, stems }) => `${stems} ${name}`))
-      .join(', '),
+    flowers: describeFlowers(lines),
     fulfilment: order.fulfilment,
     dueAt: order.dueAt,
     recipientName: order.recipientName,

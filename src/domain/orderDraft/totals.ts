@@ -4,7 +4,7 @@ import { parseDraftAmount, parseDraftCount, type OrderDraft } from './draft';
 
 const DEPOSIT_PERCENTS = [30, 50];
 
-export interface DraftTotals {
+interface DraftTotals {
   pricing: Pricing;
   total: number;
   /** The lines and the delivery fee as entered, before any adjustment. */

@@ -10,7 +10,7 @@ import {
 } from './reminder';
 
 /** iOS keeps 64 pending notifications and drops the rest without an error. */
-export const MAX_SCHEDULED_REMINDERS = 60;
+const MAX_SCHEDULED_REMINDERS = 60;
 
 /** Merging gets coarser until the schedule reaches this far ahead. */
 const COVERAGE_MS = 2 * DAY_MS;

@@ -5,7 +5,7 @@ const TIMELINE_DAY_COUNT = 7;
 /** WidgetKit renders every entry ahead of time, within a small memory limit. */
 export const MAX_TIMELINE_ENTRIES = 200;
 
-export interface WidgetSummary {
+interface WidgetSummary {
   /** Open orders that are due on the entry's day, late ones included. */
   todayCount: number;
   /** Open orders whose time has passed, on any day. */

@@ -65,7 +65,7 @@ export interface OrderReminder {
 }
 
 /** Asks the owner to open the app, so that the reminders that did not fit get scheduled. */
-export interface RefillReminder {
+interface RefillReminder {
   type: 'refill';
   fireAt: number;
 }

@@ -1,6 +1,5 @@
-import { Mutex } from 'async-mutex';
-
 import { readIsAppLockOn } from '../../db/appLock';
+import { createMutexLookup } from '../../db/createMutexLookup';
 import type { Database, Reader } from '../../db/database';
 import { readSetting, writeSetting } from '../../db/deviceSettings';
 import {
@@ -37,7 +36,7 @@ import { renderDelivery, renderWidgetContent } from './renderWidgets';
 export type ReconcileScope = 'changes' | 'all';
 
 /** Everything that the phone should show outside the app. */
-export interface ExpectedOutput {
+interface ExpectedOutput {
   notifications: ScheduledNotification[];
   timeline: WidgetTimelineEntry[];
   deliveries: DeliveryContent[];
@@ -49,8 +48,7 @@ interface Snapshot extends ReminderInput {
   isPrivate: boolean;
 }
 
-/** A background task and the screens can run in one process, and must not interleave their calls. */
-const mutexesByDatabase = new WeakMap<Database, Mutex>();
+const getReconcileMutex = createMutexLookup();
 
 /**
  * Makes the reminders, the widgets and the live activities agree with the database. Each of the
@@ -58,10 +56,7 @@ const mutexesByDatabase = new WeakMap<Database, Mutex>();
  */
 export function reconcileReminders(context: AppContext, scope: ReconcileScope): Promise<void> {
   const { database, i18n, services } = context;
-  const mutex = mutexesByDatabase.get(database) ?? new Mutex();
-  mutexesByDatabase.set(database, mutex);
-
-  return mutex.runExclusive(async () => {
+  return getReconcileMutex(database).runExclusive(async () => {
     const output = await computeExpectedOutput({ database, i18n }, services.clock.getTime());
     const schedulingResults = await Promise.allSettled([
       applySchedule(context, output.notifications, scope),

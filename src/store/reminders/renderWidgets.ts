@@ -2,6 +2,7 @@ import { formatOrderNumber } from '../../domain/order';
 import type { WidgetEntry } from '../../domain/reminders/computeWidgetTimeline';
 import type { ReminderOrder } from '../../domain/reminders/reminder';
 import { createOrderLink, HOME_LINK } from '../../domain/reminders/widgetLink';
+import { getLocalDayNumber } from '../../domain/utcOffsets';
 import type { DeliveryContent, WidgetContent } from '../../services/widgetPublisher';
 import { joinDetails, type TextContext } from './textContext';
 
@@ -51,7 +52,7 @@ function renderNextOrder(
 ): NextOrderContent {
   const number = formatOrderNumber(order);
   const time = formatters.formatTime(order.dueAt);
-  const isDueToday = new Date(order.dueAt).toDateString() === new Date(shownAt).toDateString();
+  const isDueToday = getLocalDayNumber(order.dueAt) === getLocalDayNumber(shownAt);
   return {
     nextTime: isDueToday
       ? t('reminders.widget.next', { time })

@@ -66,13 +66,21 @@ test('returning to the app restores a reminder that the system lost', async () =
   expect(scheduler.getScheduled()).toHaveLength(2);
 });
 
-test('a new language rewrites the reminders and the channel names', async () => {
+test('a new language rewrites the reminders', async () => {
   const { i18n, scheduler } = await startShop();
 
   await i18n.changeLanguage('vi');
   await waitForReconciliation();
 
   expect(scheduler.getScheduled()[0]?.title).toBe('Giao đơn #1 lúc 11:41');
+});
+
+test('a new language renames the channels', async () => {
+  const { i18n, scheduler } = await startShop();
+
+  await i18n.changeLanguage('vi');
+  await waitForReconciliation();
+
   expect(scheduler.channelNames?.delivering).toBe('Đơn đang giao');
 });
 

@@ -6,6 +6,7 @@ import {
   HAS_ASKED_FOR_NOTIFICATIONS_SETTING,
   MUTED_REMINDERS_SETTING,
 } from '../../domain/reminders/reminder';
+import { getUtcOffsetMs } from '../../domain/utcOffsets';
 import type { Unsubscribe } from '../../services/device';
 import type { AppContext } from '../appContext';
 import { reconcileReminders, type ReconcileScope } from './reconcileReminders';
@@ -35,7 +36,7 @@ export function startReminderUpdates(context: AppContext): Unsubscribe {
   let lastRun = { time: clock.getTime(), utcOffset: getUtcOffset(), hasFailed: false };
 
   function getUtcOffset(): number {
-    return new Date(clock.getTime()).getTimezoneOffset();
+    return getUtcOffsetMs(clock.getTime());
   }
 
   function runPendingRequest(): void {

@@ -80,7 +80,7 @@ export async function signOut(context: StaffContext): Promise<void> {
     await context.database.write((transaction) => setSessionStatus(transaction, 'signed_out'));
     await context.services.secureStorage.deleteItem(SESSION_TOKEN_KEY);
   } else {
-    await forgetAccount(context);
+    await deleteLocalAccount(context);
   }
   postSignOut(client).catch(() => undefined);
 }
@@ -88,10 +88,10 @@ export async function signOut(context: StaffContext): Promise<void> {
 /** An owner's orders stay on the phone, and the open ones lose their assignee. */
 export async function closeAccount(context: StaffContext): Promise<void> {
   await deleteAccount(await createTokenClient(context));
-  await forgetAccount(context);
+  await deleteLocalAccount(context);
 }
 
-async function forgetAccount(context: StaffContext): Promise<void> {
+async function deleteLocalAccount(context: StaffContext): Promise<void> {
   await deleteJobPhotos(context);
   await context.database.write(async (transaction) => {
     await clearStaffState(transaction);

@@ -1,6 +1,6 @@
 import type { JobDetails, JobInvoice, JobPublication } from '../../api/jobs/jobs.types';
 import type { StaffMember } from '../../api/staff/staff.types';
-import { formatOrderNumber } from '../../domain/order';
+import { computeAmountToCollect, formatOrderNumber } from '../../domain/order';
 import type { OrderDetail } from '../../domain/orderDetail';
 import type { BankAccount } from '../../domain/shop';
 import { canShareCustomerPhone } from '../../domain/staffPermissions';
@@ -42,7 +42,7 @@ function buildDetails({ order, customer, dueAmount }: OrderDetail): JobDetails {
       qty,
       flowers,
     })),
-    amountToCollect: order.isCollectedOnDelivery ? Math.max(0, dueAmount) : 0,
+    amountToCollect: computeAmountToCollect(order, dueAmount),
   };
 }
 

@@ -1,4 +1,4 @@
-import type { Job } from '../../api/jobs/jobs.types';
+import type { Job, JobCommand } from '../../api/jobs/jobs.types';
 import type { JobPhoto } from '../../api/photos/photos.types';
 import type { ServerShop, StaffMember } from '../../api/staff/staff.types';
 import type { Reader, Transaction } from '../../db/database';
@@ -116,16 +116,16 @@ function overlayChange(job: BoardJob, change: OutboxChange): BoardJob {
   if (change.action === 'photo_added' && !job.photos.some(({ id }) => id === change.photoId)) {
     return { ...pendingJob, photos: [...job.photos, { id: change.photoId, kind: change.kind }] };
   }
-  if (
-    change.action === 'status_changed' &&
-    !job.isCancelled &&
-    job.status === change.expectedStatus
-  ) {
-    return {
-      ...pendingJob,
-      status: change.toStatus,
-      canUndo: change.toStatus === getNextStatus(job.status),
-    };
-  }
-  return pendingJob;
+  if (change.action === 'photo_added' || job.isCancelled) return pendingJob;
+  return applyJobCommand(pendingJob, change);
+}
+
+/** Returns `job` as `command` leaves it, which is unchanged when it expects another status. */
+export function applyJobCommand<JobType extends Pick<Job, 'status' | 'canUndo'>>(
+  job: JobType,
+  command: JobCommand,
+): JobType {
+  if (command.action !== 'status_changed' || job.status !== command.expectedStatus) return job;
+  const { toStatus } = command;
+  return { ...job, status: toStatus, canUndo: toStatus === getNextStatus(job.status) };
 }

@@ -1,5 +1,5 @@
 import { deleteJob, postCommand, putJob } from '../../api/jobs/jobs.api';
-import type { JobPublication } from '../../api/jobs/jobs.types';
+import { CLOSED_JOB_RETENTION_DAYS, type JobPublication } from '../../api/jobs/jobs.types';
 import type { StaffList } from '../../api/staff/staff.types';
 import { applyChanges } from '../../db/applyChanges';
 import type { Reader } from '../../db/database';
@@ -25,7 +25,7 @@ import { isPermanentError, type StaffLink } from './staffLink';
 
 const BATCH_SIZE = 200;
 /** The server deletes a closed job after this time, and a later publication would recreate it. */
-const CLOSED_JOB_RETENTION_MS = 7 * DAY_MS;
+const CLOSED_JOB_RETENTION_MS = CLOSED_JOB_RETENTION_DAYS * DAY_MS;
 
 /** Publishes or withdraws each job that a pending change affects. Without Pro, the changes wait. */
 export async function publishJobs(link: StaffLink): Promise<void> {

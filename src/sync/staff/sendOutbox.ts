@@ -11,7 +11,7 @@ import {
   type PhotoChange,
 } from '../../db/staffOutbox';
 import { JOB_LIST_SETTING } from '../../db/staffState';
-import { getNextStatus } from '../../domain/status';
+import { applyJobCommand } from './jobBoard';
 import { uploadPhoto } from './photoTransfers';
 import { isPermanentError, type StaffContext, type StaffLink } from './staffLink';
 
@@ -57,20 +57,11 @@ async function sendCommand(
   try {
     const outcome = await postCommand(link.client, jobId, command);
     if (outcome.result === 'rejected') return { rejection: outcome.reason };
-    return { updateJob: (job) => applyCommand(job, command) };
+    return { updateJob: (job) => applyJobCommand(job, command) };
   } catch (error) {
     if (!isPermanentError(error)) throw error;
     return { rejection: error.code === 'job_not_found' ? 'job_not_found' : 'request_refused' };
   }
-}
-
-function applyCommand(job: Job, command: JobCommand): Job {
-  if (command.action !== 'status_changed' || job.status !== command.expectedStatus) return job;
-  return {
-    ...job,
-    status: command.toStatus,
-    canUndo: command.toStatus === getNextStatus(job.status),
-  };
 }
 
 async function sendPhoto(

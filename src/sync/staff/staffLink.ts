@@ -1,7 +1,8 @@
-import { Mutex } from 'async-mutex';
+import type { Mutex } from 'async-mutex';
 import type { i18n } from 'i18next';
 
 import { ApiError, createApiClient, hasErrorCode, type ApiClient } from '../../api/client';
+import { createMutexLookup } from '../../db/createMutexLookup';
 import type { Database, Transaction } from '../../db/database';
 import { readSetting, writeSetting } from '../../db/deviceSettings';
 import { queryShop } from '../../db/shop';
@@ -34,7 +35,7 @@ export interface StaffLink extends StaffContext {
   write<Result>(operation: (transaction: Transaction) => Promise<Result>): Promise<Result>;
 }
 
-const statusMutexes = new WeakMap<Database, Mutex>();
+const getStatusMutex = createMutexLookup();
 
 export function readSession({ database }: StaffContext): Promise<StaffSession | null> {
   return database.read((reader) => readSetting(reader, STAFF_SESSION_SETTING));
@@ -98,13 +99,11 @@ export function isPermanentError(error: unknown): error is ApiError {
 
 function createLink(context: StaffContext, session: StaffSession, token?: string): StaffLink {
   const { database, services } = context;
-  const statusMutex = statusMutexes.get(database) ?? new Mutex();
-  statusMutexes.set(database, statusMutex);
   return {
     ...context,
     session,
     client: createApiClient(services.serverConnection, token),
-    statusMutex,
+    statusMutex: getStatusMutex(database),
     readSetting: (setting) => database.read((reader) => readSetting(reader, setting)),
     write: (operation) =>
       database.write(async (transaction) => {
