@@ -1,10 +1,11 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Pressable, ScrollView, Text, View } from 'react-native';
+import { BackHandler, Platform, Pressable, ScrollView, Text, View } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import Modal from 'react-native-modal';
 import { useSafeAreaFrame, useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { useIsLocked } from '../hooks/useIsLocked';
 import { IconButton } from './IconButton';
 import { LockCover } from './LockCover';
 
@@ -14,7 +15,7 @@ interface BottomSheetProps {
   isVisible: boolean;
   title: string;
   onClose: () => void;
-  /** Called after the closing animation. iOS presents another sheet or picker only after it. */
+  /** Called once the sheet is gone. iOS presents another sheet or picker only after that. */
   onHidden?: () => void;
   /** Stays between the title and the scrolling content, such as a search field. */
   header?: ReactNode;
@@ -39,6 +40,9 @@ export function BottomSheet({
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
   const frame = useSafeAreaFrame();
+  const isLocked = useIsLocked();
+  // On iOS `onModalHide` precedes the native dismissal, which would close a picker opened by then.
+  const hiddenHandler = Platform.OS === 'ios' ? { onDismiss: onHidden } : { onModalHide: onHidden };
   return (
     <Modal
       isVisible={isVisible}
@@ -46,8 +50,9 @@ export function BottomSheet({
       customBackdrop={
         <Pressable aria-hidden accessible={false} onPress={onClose} className="flex-1 bg-ink" />
       }
-      onBackButtonPress={onClose}
-      onModalHide={onHidden}
+      // A modal takes Android's back button from the lock screen, and closing would lose typed text.
+      onBackButtonPress={isLocked ? BackHandler.exitApp : onClose}
+      {...hiddenHandler}
       animationInTiming={ANIMATION_DURATION_MS}
       animationOutTiming={ANIMATION_DURATION_MS}
       backdropTransitionInTiming={ANIMATION_DURATION_MS}
