@@ -19,6 +19,8 @@ export function ToastProvider({ children }: { children: ReactNode }): ReactNode 
       placement="top"
       offsetTop={insets.top + HEADER_CLEARANCE}
       animationDuration={150}
+      // On iOS the swipe starts at any finger movement, which would cancel a tap on Undo.
+      swipeEnabled={false}
       renderToast={({ message, data, onHide }) => (
         <ToastView message={message} onHide={onHide} {...(data as ToastData)} />
       )}
