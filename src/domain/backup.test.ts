@@ -1,10 +1,10 @@
-import { isBackupNudgeDue, type NudgeFacts } from './backup';
+import { isBackupPromptDue, type PromptFacts } from './backup';
 import { DAY_MS } from './dates';
 
 const NOW = 1000 * DAY_MS;
 const DUE = { orderCount: 20, isSyncWorking: false, lastBackupAt: null, dismissedAt: null };
 
-test.each<[string, Partial<NudgeFacts>, boolean]>([
+test.each<[string, Partial<PromptFacts>, boolean]>([
   ['20 orders and no backup', {}, true],
   ['19 orders', { orderCount: 19 }, false],
   ['working sync', { isSyncWorking: true }, false],
@@ -13,6 +13,6 @@ test.each<[string, Partial<NudgeFacts>, boolean]>([
   ['a backup dated next year', { lastBackupAt: NOW + 365 * DAY_MS }, true],
   ['a dismissal 6 days ago', { dismissedAt: NOW - 6 * DAY_MS }, false],
   ['a dismissal 7 days ago', { dismissedAt: NOW - 7 * DAY_MS }, true],
-])('whether the nudge is due with %s', (_title, facts, expected) => {
-  expect(isBackupNudgeDue({ ...DUE, ...facts }, NOW)).toBe(expected);
+])('whether the prompt is due with %s', (_title, facts, expected) => {
+  expect(isBackupPromptDue({ ...DUE, ...facts }, NOW)).toBe(expected);
 });

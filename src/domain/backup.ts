@@ -2,9 +2,9 @@ import { DAY_MS } from './dates';
 import type { DeviceSetting } from './deviceSetting';
 import type { ShopRelation } from './incomingShop';
 
-export const NUDGE_MIN_ORDER_COUNT = 20;
+export const PROMPT_MIN_ORDER_COUNT = 20;
 const RECENT_BACKUP_AGE_MS = 14 * DAY_MS;
-const NUDGE_SNOOZE_MS = 7 * DAY_MS;
+const PROMPT_SNOOZE_MS = 7 * DAY_MS;
 
 /** Below the 4 GiB and 65,535 entries that a zip file without Zip64 can hold. */
 export const MAX_BACKUP_GIGABYTES = 3;
@@ -16,8 +16,8 @@ export const LAST_BACKUP_SETTING: DeviceSetting<number | null> = {
   defaultValue: null,
 };
 
-export const NUDGE_DISMISSED_SETTING: DeviceSetting<number | null> = {
-  key: 'backupNudgeDismissedAt',
+export const PROMPT_DISMISSED_SETTING: DeviceSetting<number | null> = {
+  key: 'backupPromptDismissedAt',
   defaultValue: null,
 };
 
@@ -60,7 +60,7 @@ export interface BackupPreview extends BookCounts {
 /** `fraction` runs from 0 to 1. */
 export type ProgressListener = (fraction: number) => void | Promise<void>;
 
-export interface NudgeFacts {
+export interface PromptFacts {
   orderCount: number;
   isSyncWorking: boolean;
   lastBackupAt: number | null;
@@ -71,16 +71,16 @@ export function isBackupRecent(lastBackupAt: number | null, now: number): boolea
   return isWithinDuration(lastBackupAt, now, RECENT_BACKUP_AGE_MS);
 }
 
-export function isBackupNudgeDue(facts: NudgeFacts, now: number): boolean {
+export function isBackupPromptDue(facts: PromptFacts, now: number): boolean {
   return (
-    facts.orderCount >= NUDGE_MIN_ORDER_COUNT &&
+    facts.orderCount >= PROMPT_MIN_ORDER_COUNT &&
     !facts.isSyncWorking &&
     !isBackupRecent(facts.lastBackupAt, now) &&
-    !isWithinDuration(facts.dismissedAt, now, NUDGE_SNOOZE_MS)
+    !isWithinDuration(facts.dismissedAt, now, PROMPT_SNOOZE_MS)
   );
 }
 
-/** A time far in the future came from a wrong clock, and must not silence the nudge. */
+/** A time far in the future came from a wrong clock, and must not silence the prompt. */
 function isWithinDuration(time: number | null, now: number, durationMs: number): boolean {
   return time !== null && Math.abs(now - time) < durationMs;
 }

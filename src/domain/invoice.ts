@@ -51,7 +51,7 @@ export function createInvoiceTransfer(invoice: Invoice, mode: InvoiceMode): Tran
   const note = createTransferNote([invoice.displayNumber]);
   if (mode === 'remaining' || dueAmount <= 0)
     return createTransferRequest(invoice.shop, dueAmount, note);
-  if (invoice.depositAmount === 0) return { obstacle: 'no_deposit' };
+  if (invoice.depositAmount === 0) return { errorCode: 'no_deposit' };
 
   const unpaidDeposit = computeUnpaidDeposit(invoice);
   const depositAmount = unpaidDeposit > 0 ? unpaidDeposit : invoice.depositAmount;

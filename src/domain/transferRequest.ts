@@ -16,23 +16,23 @@ export interface TransferQr {
   bankAccount: BankAccount;
 }
 
-export type QrObstacle = TransferErrorCode | 'nothing_due' | 'no_bank_account' | 'no_deposit';
+export type QrErrorCode = TransferErrorCode | 'nothing_due' | 'no_bank_account' | 'no_deposit';
 
 /** A QR code to show, or the reason why there is none. */
-export type TransferRequest = { qr: TransferQr } | { obstacle: QrObstacle };
+export type TransferRequest = { qr: TransferQr } | { errorCode: QrErrorCode };
 
 export function createTransferRequest(
   { currency, bankAccount }: Pick<Payee, 'currency' | 'bankAccount'>,
   amount: number,
   note: string,
 ): TransferRequest {
-  if (amount <= 0) return { obstacle: 'nothing_due' };
-  if (currency !== VIETQR_CURRENCY) return { obstacle: 'unsupported_currency' };
-  if (!bankAccount) return { obstacle: 'no_bank_account' };
+  if (amount <= 0) return { errorCode: 'nothing_due' };
+  if (currency !== VIETQR_CURRENCY) return { errorCode: 'unsupported_currency' };
+  if (!bankAccount) return { errorCode: 'no_bank_account' };
 
   const transfer = { ...bankAccount, amount, purpose: note };
   const error = findTransferError(transfer);
-  if (error) return { obstacle: error.code };
+  if (error) return { errorCode: error.code };
   return { qr: { payload: buildVietQrPayload(transfer), amount, note, bankAccount } };
 }
 

@@ -11,7 +11,7 @@ import { launchApp, type TestApp } from '../helpers/launchApp';
 import { buildCustomer, buildOrder, buildShop } from '../helpers/records';
 import { buildBook, queryColumn, readBackupBytes } from '../helpers/sync';
 
-const NUDGE = /If this phone is lost/;
+const PROMPT = /If this phone is lost/;
 
 async function createBackupBytes(): Promise<Uint8Array> {
   return readBackupBytes(await openTestDatabase(buildBook()));
@@ -102,9 +102,9 @@ test("another shop's backup is combined only after a confirmation", async () => 
   await waitUntilTextIsGone('Restoring your order book');
 });
 
-test('Today nudges a shop with 20 orders until it backs up', async () => {
+test('Today prompts a shop with 20 orders until it backs up', async () => {
   await launchWithOrders(20);
-  await screen.findByText(NUDGE);
+  await screen.findByText(PROMPT);
 
   await tapControl('Back up');
   await tapControl('Back up now');
@@ -112,5 +112,5 @@ test('Today nudges a shop with 20 orders until it backs up', async () => {
   await tapControl('Back');
 
   await screen.findByRole('button', { name: 'Settings' });
-  expect(screen.queryByText(NUDGE)).not.toBeOnTheScreen();
+  expect(screen.queryByText(PROMPT)).not.toBeOnTheScreen();
 });

@@ -23,8 +23,8 @@ export const scenes: Scene[] = [
     shop: 'normalDay',
     async run({ t, page, captureScreen, openScreen, tapControl, waitForText }) {
       await page.evaluate(() => window.posybook.writeSetting('lastBackupAt', null));
-      await waitForText(t('backup.nudgeMessage'));
-      await captureScreen('nudge');
+      await waitForText(t('backup.promptMessage'));
+      await captureScreen('prompt');
       await openScreen('Backup');
       await waitForText(t('backup.orders'));
       await captureScreen('never');

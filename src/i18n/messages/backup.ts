@@ -21,8 +21,8 @@ export const backup = defineMessages({
     keepOpen: 'Keep Posybook open until this finishes.',
     failed: 'Couldn’t make the backup. Check that the phone has free space, then try again.',
     tooLarge: 'The backup would be over {{size}} GB. Turn off “Include photos” and try again.',
-    nudgeMessage: 'If this phone is lost, recent orders and debts go with it.',
-    nudgeAction: 'Back up',
+    promptMessage: 'If this phone is lost, recent orders and debts go with it.',
+    promptAction: 'Back up',
     restore: {
       entry: 'Restore from a backup',
       title: 'Restore',
@@ -104,8 +104,8 @@ export const backup = defineMessages({
     keepOpen: 'Hãy để Posybook mở cho đến khi xong.',
     failed: 'Chưa sao lưu được. Hãy kiểm tra dung lượng trống của máy rồi thử lại.',
     tooLarge: 'Bản sao lưu sẽ vượt quá {{size}} GB. Hãy tắt “Kèm theo ảnh” rồi thử lại.',
-    nudgeMessage: 'Lỡ mất máy là mất luôn đơn và công nợ gần đây.',
-    nudgeAction: 'Sao lưu',
+    promptMessage: 'Lỡ mất máy là mất luôn đơn và công nợ gần đây.',
+    promptAction: 'Sao lưu',
     restore: {
       entry: 'Khôi phục từ bản sao lưu',
       title: 'Khôi phục',

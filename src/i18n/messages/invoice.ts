@@ -15,7 +15,7 @@ export const invoice = defineMessages({
     depositReceived: 'This deposit is already recorded as received.',
     addBankAccount: 'Add in Settings',
     checkBankAccount: 'Check in Settings',
-    obstacle: {
+    errorCode: {
       nothing_due: 'Nothing is due, so there is no QR code.',
       no_deposit: 'This order has no deposit. Choose Remaining for a QR code.',
       no_bank_account: 'There is no QR code until the shop’s bank details are added.',
@@ -44,7 +44,6 @@ export const invoice = defineMessages({
       moreOrders_one: '{{count}} more order',
       moreOrders_other: '{{count}} more orders',
       remind: 'Send a polite reminder',
-      ordersSection: 'Unpaid orders',
       settledTitle: 'All paid up',
       settledMessage: 'This customer has no unpaid orders.',
       settleHint: 'The oldest orders are paid first.',
@@ -65,10 +64,10 @@ export const invoice = defineMessages({
     scanToPayDeposit: 'Quét mã để đặt cọc {{amount}}',
     note: 'Nội dung: {{note}}',
     thanks: 'Cảm ơn quý khách!',
-    depositReceived: 'Khoản cọc này đã được ghi là đã nhận.',
+    depositReceived: 'Tiệm đã nhận khoản cọc này rồi.',
     addBankAccount: 'Thêm trong Cài đặt',
     checkBankAccount: 'Xem trong Cài đặt',
-    obstacle: {
+    errorCode: {
       nothing_due: 'Khách đã trả đủ nên phiếu không có mã QR.',
       no_deposit: 'Đơn này không có tiền cọc. Chọn Còn lại để lấy mã QR.',
       no_bank_account: 'Tiệm chưa thêm tài khoản ngân hàng nên phiếu chưa có mã QR.',
@@ -82,12 +81,12 @@ export const invoice = defineMessages({
     testMessage:
       'Quét bằng ứng dụng ngân hàng để xem có hiện đúng tên bạn không. Không cần chuyển tiền.',
     debts: {
-      title: 'Ai còn thiếu',
+      title: 'Ai còn nợ',
       total: 'Tổng chưa thu',
-      age: 'Đã {{duration}}',
+      age: 'Nợ {{duration}}',
       dueToday: 'Từ hôm nay',
       notDue: 'Chưa tới hẹn',
-      emptyTitle: 'Không ai còn thiếu tiền',
+      emptyTitle: 'Không ai còn nợ',
       emptyMessage: 'Đơn chưa thu đủ sẽ hiện ở đây, gom theo từng khách.',
     },
     statement: {
@@ -96,9 +95,8 @@ export const invoice = defineMessages({
       date: 'Ngày lập',
       moreOrders_other: '{{count}} đơn khác',
       remind: 'Nhắn nhắc khéo',
-      ordersSection: 'Đơn chưa thu đủ',
       settledTitle: 'Đã thu đủ',
-      settledMessage: 'Khách này không còn đơn nào chưa trả.',
+      settledMessage: 'Khách này không còn nợ đơn nào.',
       settleHint: 'Tiền được trừ vào các đơn cũ nhất trước.',
       reminder_other:
         'Dạ {{shop}} chào {{name}} ạ. Cảm ơn mình đã đặt hoa (đơn {{numbers}}). Hiện mình còn {{amount}} chưa thanh toán, khi nào tiện mình chuyển giúp tiệm nhé. Nếu đã chuyển rồi thì mình bỏ qua tin này ạ.',

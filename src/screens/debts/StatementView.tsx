@@ -18,7 +18,7 @@ import { useServices } from '../../services/useServices';
 import { useTodayStart } from '../../store/hooks';
 import { useLogInvoicesSentMutation } from '../../store/payments';
 import { PaperCard, PaperTextRow } from '../invoice/PaperCard';
-import { QrObstacleBanner } from '../invoice/QrObstacleBanner';
+import { QrErrorBanner } from '../invoice/QrErrorBanner';
 import { TransferQrBlock } from '../invoice/TransferQrBlock';
 import { useImageSharing } from '../invoice/useImageSharing';
 import { createReminderText } from './createReminderText';
@@ -73,12 +73,12 @@ export function StatementView({ statement, onRecordPayment }: StatementViewProps
           <Button
             label={t('payments.record')}
             variant="secondary"
-            className="flex-1"
+            className="shrink grow"
             onPress={onRecordPayment}
           />
           <Button
             label={t('invoice.statement.share')}
-            className="flex-1"
+            className="shrink grow"
             isBusy={isSharing}
             onPress={shareImage}
           />
@@ -92,9 +92,9 @@ export function StatementView({ statement, onRecordPayment }: StatementViewProps
         size="medium"
         onPress={shareReminder}
       />
-      {'obstacle' in request && (
-        <QrObstacleBanner
-          obstacle={request.obstacle}
+      {'errorCode' in request && (
+        <QrErrorBanner
+          errorCode={request.errorCode}
           onOpenBankDetails={() => navigation.navigate('BankDetails')}
         />
       )}

@@ -22,7 +22,7 @@ import {
 import { computeTotal } from '../../domain/order';
 import { useFormatters } from '../../hooks/useFormatters';
 import { PaperCard, PaperTextRow } from './PaperCard';
-import { QrObstacleBanner } from './QrObstacleBanner';
+import { QrErrorBanner } from './QrErrorBanner';
 import { TransferQrBlock } from './TransferQrBlock';
 import { useImageSharing } from './useImageSharing';
 
@@ -70,8 +70,8 @@ export function InvoiceView({ invoice, onShared, onOpenBankDetails }: InvoiceVie
         />
       }
     >
-      {'obstacle' in request && (
-        <QrObstacleBanner obstacle={request.obstacle} onOpenBankDetails={onOpenBankDetails} />
+      {'errorCode' in request && (
+        <QrErrorBanner errorCode={request.errorCode} onOpenBankDetails={onOpenBankDetails} />
       )}
       {isDepositReceived && (
         <Banner icon="checkmark-circle-outline" message={t('invoice.depositReceived')} />

@@ -7,7 +7,7 @@ import { Section } from '../../components/Section';
 import { createBankAccountSchema } from '../../domain/shopForms';
 import { createTransferRequest } from '../../domain/transferRequest';
 import { useInputContext } from '../../hooks/useInputContext';
-import { QrObstacleBanner } from '../invoice/QrObstacleBanner';
+import { QrErrorBanner } from '../invoice/QrErrorBanner';
 import { TransferQrBlock } from '../invoice/TransferQrBlock';
 import type { BankAccountForm } from './useShopForms';
 
@@ -29,7 +29,7 @@ export function TestQrSection({ form }: { form: BankAccountForm }): ReactNode {
     TEST_AMOUNT,
     TEST_NOTE,
   );
-  if ('obstacle' in request) return <QrObstacleBanner obstacle={request.obstacle} />;
+  if ('errorCode' in request) return <QrErrorBanner errorCode={request.errorCode} />;
   return (
     <Section title={t('invoice.testTitle')}>
       <Card>

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 
-import { BackupNudge } from '../backup/BackupNudge';
+import { BackupPrompt } from '../backup/BackupPrompt';
 import { LapseBanner } from '../pro/LapseBanner';
 import { ReminderBanner } from '../reminders/ReminderBanner';
 import { SessionExpiredBanner } from '../signIn/SessionExpiredBanner';
@@ -14,7 +14,7 @@ export function TodayBanners(): ReactNode {
       <SessionExpiredBanner />
       <LapseBanner />
       <SyncBanner />
-      <BackupNudge />
+      <BackupPrompt />
     </>
   );
 }

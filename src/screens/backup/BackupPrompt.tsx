@@ -4,10 +4,10 @@ import { useTranslation } from 'react-i18next';
 
 import { Banner } from '../../components/Banner';
 import {
-  isBackupNudgeDue,
+  isBackupPromptDue,
   LAST_BACKUP_SETTING,
-  NUDGE_DISMISSED_SETTING,
-  NUDGE_MIN_ORDER_COUNT,
+  PROMPT_DISMISSED_SETTING,
+  PROMPT_MIN_ORDER_COUNT,
 } from '../../domain/backup';
 import { isSyncWorking } from '../../domain/cloudSync';
 import { useToast } from '../../hooks/useToast';
@@ -17,25 +17,25 @@ import { useNow } from '../../store/hooks';
 import { useSyncStatus } from '../sync/useSyncStatus';
 
 /** Today's reminder to back up. It renders nothing while none is due. */
-export function BackupNudge(): ReactNode {
+export function BackupPrompt(): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const toast = useToast();
   const now = useNow();
-  const orderCount = useCountOrdersUpToQuery(NUDGE_MIN_ORDER_COUNT).data ?? 0;
+  const orderCount = useCountOrdersUpToQuery(PROMPT_MIN_ORDER_COUNT).data ?? 0;
   const syncState = useSyncStatus().data?.state;
   const [lastBackupAt] = useDeviceSetting(LAST_BACKUP_SETTING);
-  const [dismissedAt, setDismissedAt] = useDeviceSetting(NUDGE_DISMISSED_SETTING);
+  const [dismissedAt, setDismissedAt] = useDeviceSetting(PROMPT_DISMISSED_SETTING);
   if (!syncState || lastBackupAt === undefined || dismissedAt === undefined) return null;
 
   const facts = { orderCount, isSyncWorking: isSyncWorking(syncState), lastBackupAt, dismissedAt };
-  if (!isBackupNudgeDue(facts, now)) return null;
+  if (!isBackupPromptDue(facts, now)) return null;
   return (
     <Banner
       icon="archive-outline"
       tone="info"
-      message={t('backup.nudgeMessage')}
-      action={{ label: t('backup.nudgeAction'), onPress: () => navigation.navigate('Backup') }}
+      message={t('backup.promptMessage')}
+      action={{ label: t('backup.promptAction'), onPress: () => navigation.navigate('Backup') }}
       onDismiss={() => toast.runOrShowError(() => setDismissedAt(now))}
     />
   );
