@@ -1,30 +1,22 @@
-import { MAX_ADDRESS_LENGTH } from '../limits';
+import { foldText } from '../text';
+import { readAddressLine } from './addressEnd';
 import {
-  ADDRESS_END,
   AREA,
   AREA_START,
-  BUILDING,
-  DESTINATION,
-  HOUSE_NUMBER,
-  LABEL,
-  NAMED_BUILDING,
-  NAMED_PLACE,
-  NOT_A_HOUSE_NUMBER,
   NOT_A_STREET,
-  NUMBERED_PLACE,
   OPEN_ENDING,
   PERSON,
-  PLACE_LOOKALIKE,
+  PLACE_ONLY,
   PLACE_START,
-  STREET_START,
+  REPLY,
 } from './addressPatterns';
+import { findAddressStarts, hasName, isHouseNumberAt } from './addressStart';
 import {
+  compileSuffix,
   compileTerms,
-  findMentions,
   getLineAfter,
   getLineBefore,
   getPreviousLine,
-  isCapitalizedAt,
   isInsideProperName,
   MASK,
   type ChatText,
@@ -33,124 +25,99 @@ import {
 import { CORRECTION_TERMS } from './vocabulary';
 
 const CORRECTION = compileTerms(`${CORRECTION_TERMS}, mới`);
-const QUESTION = compileTerms('bao nhiêu, bn, nhiêu, không, ko, how much');
-const REPLY = compileTerms(
-  'ok[a-z]*, dạ, vâng, shop, ơi, địa chỉ, đc, nhà (?:em|mình|chị|anh), yes, hi, thanks, we, i',
+const REJECTION = compileSuffix(
+  'giao nhầm(?: [a-z]+)?, (?:không|ko) phải, đừng giao(?: [a-z]+)?, thay vì, instead of, not',
 );
+const QUESTION = compileTerms('bao nhiêu, bn, nhiêu, không, ko, how much');
+/** After a place, these show that it is an earlier order's or the shop's own name. */
+const UNRELATED = compileTerms(
+  'cảm ơn bạn, xin chào, hôm (?:bữa|trước|qua), (?:lần|tuần|bữa) trước, last (?:week|time)',
+);
+const INVOICE = compileTerms('hóa đơn, xuất hđ, mst, mã số thuế, invoice, tax code');
+const DELIVERY = compileTerms('giao, ship, nhận, deliver[a-z]*');
+const MAX_AREA_WORD_COUNT = 3;
 const MAX_LINE_COUNT = 3;
+const INVOICE_CONTEXT_LENGTH = 60;
+/** A chat bubble wraps no line that is shorter. */
+const MIN_WRAPPED_LINE_LENGTH = 30;
 
 /** Finds the delivery address. `chat` has its phones, prices and clock times masked. */
 export function findAddress(chat: ChatText): Mention<string> | undefined {
   let best: Mention<string> | undefined;
   let previousEnd = 0;
-  for (const start of findStarts(chat)) {
+  for (const start of findAddressStarts(chat)) {
     if (start < previousEnd) continue;
-    const address = readAddress(chat, includeBuildingName(chat, start));
-    if (QUESTION.test(getLineAfter(chat.key, address.end)) && !/\d/.test(address.value)) continue;
-    if (!/\p{L}{2}/u.test(address.value) || !address.value.includes(' ')) continue;
+    const address = readAddress(chat, start);
+    if (!isComplete(address.value)) continue;
     previousEnd = address.end;
+    if (!isDestination(chat, address)) continue;
     const context = `${getPreviousLine(chat.key, start)} ${getLineBefore(chat.key, start)}`;
-    if (!best || CORRECTION.test(context) || rateAddress(address) > rateAddress(best))
-      best = address;
+    const margin = best ? rateAddress(address) - rateAddress(best) : 1;
+    if (margin > 0 || (CORRECTION.test(context) && margin > -2)) best = address;
   }
   return best;
 }
 
-/** Moves `start` to the line's start in "The Manor, 91 …", but not past a person's name. */
-function includeBuildingName({ text, key }: ChatText, start: number): number {
-  const prefix = getLineBefore(text, start);
-  const prefixKey = getLineBefore(key, start);
-  const isName =
-    isCapitalizedAt(prefix, 0) &&
-    / \S+ $/.test(prefix) &&
-    !/[|:\d]/.test(prefixKey) &&
-    !ADDRESS_END.test(prefix.toLowerCase());
-  const isSeparate =
-    prefix.endsWith(', ') || /^(?:\p{Lu}\p{L}+ )+\p{Ll}$/u.test(prefix + text.charAt(start));
-  const isPerson = PERSON.test(prefixKey) || STREET_START.test(prefixKey) || REPLY.test(prefixKey);
-  return isName && isSeparate && !isPerson ? start - prefix.length : start;
+/** Rejects a single word, a district alone, and a kind of place without its name. */
+function isComplete(address: string): boolean {
+  const [firstPart = ''] = address.split(',', 1);
+  const wordCount = address.split(' ').length;
+  if (wordCount <= MAX_AREA_WORD_COUNT && AREA_START.test(foldText(address))) return false;
+  return /\p{L}{2}/u.test(address) && wordCount > 1 && !PLACE_ONLY.test(firstPart);
+}
+
+/** Rejects an area in a question, an unrelated place, a ruled-out address and a billing one. */
+function isDestination({ key }: ChatText, { start, end, value }: Mention<string>): boolean {
+  const after = getLineAfter(key, end);
+  if (QUESTION.test(after) && !/[\d,]/.test(value) && !PLACE_START.test(value)) return false;
+  if (UNRELATED.test(after) && !/\d/.test(value)) return false;
+  if (REJECTION.test(getLineBefore(key, start))) return false;
+  const context = key.slice(Math.max(0, start - INVOICE_CONTEXT_LENGTH), end);
+  const invoiceOffset = context.search(INVOICE);
+  return invoiceOffset < 0 || DELIVERY.test(context.slice(invoiceOffset));
 }
 
 function rateAddress({ value }: Mention<string>): number {
-  return Number(/\d/.test(value)) * 2 + Number(value.includes(','));
-}
-
-/** Returns each offset at which an address may start, in ascending order. */
-function findStarts(chat: ChatText): number[] {
-  const { text, key } = chat;
-  const readLine = (offset: number): string => text.slice(offset, findLineEnd(chat, offset));
-  const hasProperName = (offset: number): boolean => / \p{Lu}/u.test(readLine(offset));
-  const hasArea = (offset: number): boolean => AREA.test(getLineAfter(key, offset));
-  const isPlaceTerm = (offset: number): boolean =>
-    !PLACE_LOOKALIKE.test(text.slice(offset, offset + 8)) && !isInsideProperName(text, offset);
-
-  return [
-    ...findMentions(key, LABEL, (_match, { end }) => {
-      const start = end + key.slice(end, end + 4).search(/[^ :\n-]|$/);
-      return /\d/.test(readLine(start)) || hasProperName(start) || hasArea(start) ? start : null;
-    }),
-    ...findMentions(key, DESTINATION, (_match, { end }) => {
-      const isNamed = key[end] === ' ' && /^\D/.test(readLine(end + 1)) && hasProperName(end + 1);
-      return isNamed && !PERSON.test(getLineAfter(key, end)) ? end + 1 : null;
-    }),
-    ...findMentions(key, HOUSE_NUMBER, (_match, { start, end }) =>
-      isStreet(chat, start, end) ? start : null,
-    ),
-    ...findMentions(text, NAMED_BUILDING, (_match, { start }) =>
-      key[start] === MASK ? null : start,
-    ),
-    ...findMentions(key, NUMBERED_PLACE, (_match, { start }) =>
-      isPlaceTerm(start) && (hasProperName(start) || hasArea(start)) ? start : null,
-    ),
-    ...findMentions(key, NAMED_PLACE, ([term], { start, end }) =>
-      isPlaceTerm(start) && (BUILDING.test(term) || isCapitalizedAt(text, end + 1)) ? start : null,
-    ),
-  ]
-    .map(({ value }) => value)
-    .sort((first, second) => first - second);
-}
-
-function isStreet({ text, key }: ChatText, numberStart: number, nameStart: number): boolean {
-  const name = getLineAfter(key, nameStart);
-  if (NOT_A_HOUSE_NUMBER.test(getLineBefore(key, numberStart))) return false;
-  if (STREET_START.test(name)) return true;
-  if (NOT_A_STREET.test(name)) return false;
-  if (/^\p{Lu}\p{Ll}/u.test(text.slice(nameStart, nameStart + 2))) return true;
-  return AREA.test(name.split(' ').slice(1, 6).join(' ')) && !/\b(?:giao|ship|ve|qua)\b/.test(name);
+  const hasNumberAndName = /\d\S* \S|\S \S+ \S*\d/.test(value);
+  return Number(hasNumberAndName) * 2 + Number(value.includes(','));
 }
 
 function readAddress(chat: ChatText, start: number): Mention<string> {
-  let end = findLineEnd(chat, start);
+  let end = start + readAddressLine(chat, start).text.length;
   for (let count = 1; count < MAX_LINE_COUNT && isContinued(chat, end); count += 1) {
-    end = findLineEnd(chat, end + 1);
+    end += 1 + readAddressLine(chat, end + 1).text.length;
   }
   const value = chat.text
     .slice(start, end)
     .replace(/\n/g, ' ')
-    .replace(/[ ,.:–-]+$/, '');
+    .replace(/[ ,.:/–-]+$/, '');
   return { start, end, value };
 }
 
-/** Returns where the address stops within the line that holds `start`. */
-function findLineEnd({ text, key }: ChatText, start: number): number {
-  const [lineKey = ''] = getLineAfter(key, start, MAX_ADDRESS_LENGTH).split(MASK, 1);
-  const line = text.slice(start, start + lineKey.length);
-  const endWordOffset = (/\p{Ll}/u.test(line) ? line : lineKey).search(ADDRESS_END);
-  return start + (endWordOffset < 0 ? lineKey.length : endWordOffset);
+/** Returns whether the address runs on from the line that ends at `end` to the next one. */
+function isContinued(chat: ChatText, end: number): boolean {
+  if (chat.key[end] !== '\n' || NOT_A_STREET.test(getLineAfter(chat.key, end + 1))) return false;
+  const line = getLineBefore(chat.text, end);
+  const next = readAddressLine(chat, end + 1);
+  const nextText = next.text.trim();
+  const nextTerminator = chat.key.charAt(end + 1 + next.text.length);
+  if (!/^[\p{L}\d][^:]*$/u.test(nextText)) return false;
+  if (isUnfinished(line, nextText) || AREA_START.test(next.key)) return true;
+  if (nextTerminator === MASK && !nextText.includes(',')) return false;
+  if (isHouseNumberAt(chat, end + 1) || AREA.test(next.key)) return true;
+  if (PLACE_START.test(nextText) && hasName(chat, end + 1)) return true;
+
+  // The rest of a name follows a full line. Two or more words alone are rather a person.
+  const isName =
+    !/^\d|(?:^| )\p{Ll}/u.test(nextText) && !PERSON.test(next.key) && !REPLY.test(next.key);
+  const isFragment = !nextText.includes(' ') || nextTerminator !== '\n';
+  const isWrapped = isFragment && line.length >= MIN_WRAPPED_LINE_LENGTH;
+  return isName && (isWrapped || /, \p{L}/u.test(nextText));
 }
 
-/** Returns whether the address wraps from the line that ends at `end` to the next one. */
-function isContinued(chat: ChatText, end: number): boolean {
-  if (chat.key[end] !== '\n') return false;
-  const nextEnd = findLineEnd(chat, end + 1);
-  const nextText = chat.text.slice(end + 1, nextEnd).trim();
-  const nextKey = chat.key.slice(end + 1, nextEnd);
-  if (nextText === '' || nextText.includes(':') || NOT_A_STREET.test(nextKey)) return false;
-  const line = getLineBefore(chat.key, end);
-  if (line.endsWith(',') || OPEN_ENDING.test(line) || AREA_START.test(nextKey)) return true;
-  if (chat.key[nextEnd] === MASK) return false;
-  const houseNumber = /^(?:so )?\d+[a-z]?(?:\/\d+)* /.exec(nextKey)?.[0];
-  if (houseNumber !== undefined) return isStreet(chat, end + 1, end + 1 + houseNumber.length);
-  if (PLACE_START.test(nextKey) && !PLACE_LOOKALIKE.test(nextText)) return true;
-  return AREA.test(nextKey) || (nextText.includes(',') && !/(?:^| )\p{Ll}/u.test(nextText));
+/** Returns whether `line` ends in or within a place term. "Hải Phòng" ends in a name instead. */
+function isUnfinished(line: string, nextLine: string): boolean {
+  const endingOffset = line.search(OPEN_ENDING);
+  if (endingOffset >= 0) return !isInsideProperName(line, endingOffset);
+  return PLACE_START.test(`${line.slice(line.lastIndexOf(' ') + 1)} ${nextLine}`);
 }

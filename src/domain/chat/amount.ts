@@ -41,6 +41,8 @@ const ROLE_LABELS: [Role, RegExp][] = [
     ),
   ],
   ['discount', compileSuffix(`(?:giảm|bớt|voucher|discount|trừ)${FILLER}`)],
+  // The result of a sum in "180k ship 20k là 200k".
+  ['total', /^ (?:nua )?(?:la|con) $/],
   ['unit_price', compileTerms(`mỗi ${PRODUCT}, each`)],
   [
     'total',

@@ -30,6 +30,8 @@ const MISREAD_DIGITS = new RegExp(
     String.raw`(?<=\d)[OoIl]{1,6}(?=[kKđdhg]?(?!\p{L})|h[\dOo])`,
     // Before a digit: "O903", "sdtO903".
     String.raw`(?<!\p{L})[OoIl]{1,3}(?=\d)|(?<=\p{Ll})O(?=\d\d)`,
+    // A whole hour: "lOh".
+    String.raw`(?<!\p{L})[Il][OIl](?=h(?!\p{Ll}))`,
     // A whole group: "200.OOO".
     String.raw`(?<=[\dOo][.,])[Oo]{3}`,
     // S and B only among other digits, since "B12" is a block.

@@ -1,10 +1,10 @@
 import {
+  compilePrefix,
   compileSuffix,
   compileTerms,
   findMentions,
   getLineAfter,
   getLineBefore,
-  isSpelledAs,
   joinTerms,
   type ChatText,
   type Mention,
@@ -39,7 +39,7 @@ const HOUR_UNIT = String.raw`(?:gio|h|g)`;
 const RANGE_END = String.raw`(?: ?(?:-|~|den|toi|to|and) ?\d\d?(?: ?${HOUR_UNIT}(?:\d\d)?|:\d\d)?)`;
 const CLOCK_TIME = new RegExp(
   String.raw`(?<![a-z\d/]|\d[.,:]|\b(?:thu|thang|mung) )(?<hour>\d\d?|(?:${HOUR_WORDS.join('|')})(?= gio| ruoi))` +
-    String.raw`(?:(?<unit> ?${HOUR_UNIT})(?:(?<minute>\d\d?| [0-5][05](?![\d/]| ?(?:thang|[a-z]{4})))(?: ?(?:phut|ph|p|'))?)?|[:.](?<colonMinute>\d\d))?` +
+    String.raw`(?:(?<unit> ?${HOUR_UNIT})(?:(?<minute>\d\d?| [0-5][05](?![\d/]| ?(?!giao|ship|sang|trua|chieu|ngay)[a-z]{4}))(?: ?(?:phut|ph|p|'))?)?|[:.](?<colonMinute>\d\d))?` +
     String.raw`(?<half> ?ruoi|r\b)?(?: kem(?: (?<minutesTo>\d\d?))?)?(?<range>${RANGE_END})?` +
     String.raw`(?: ?(?<meridiem>[ap])\.?m\b\.?| (?<oclock>o'?clock))?(?![a-z\d/])`,
   'g',
@@ -61,6 +61,11 @@ const DAY_PARTS_BY_KEY: Record<string, DayPart> = {
 const SCHEDULE_CUE =
   compileTerms(`${DELIVERY_TERMS}, lúc, trước, khoảng, tầm, giờ, mai, nay, ngày, thứ,
   chủ nhật, sáng, chiều, tối, at, by, before, around, today, tomorrow, [a-z]{3,6}day, \\d/\\d+, ${MONTH_TERMS}`);
+const TIME_PREPOSITION = compileSuffix('lúc, trước, tầm, khoảng, at, by, before, around');
+const DAY_SUFFIX = compilePrefix('sáng, trưa, chiều, tối, in the, this, today, tonight, tomorrow');
+const DAY_OR_TIME = compilePrefix(
+  '$, nay, mai, mốt, hôm, ngày, thứ, t[2-7], cn, chủ nhật, lúc, tầm, khoảng, [|]+',
+);
 const DURATION_PREFIX = compileSuffix('trong, trong vòng, mất, within, in, hoa tươi, giữ được');
 const DURATION_SUFFIX = new RegExp(
   `^ ${joinTerms('nữa, đồng hồ, ago, hoa, trái cây, lan, quà')}\\b`,
@@ -89,8 +94,15 @@ export function findClockTimes(chat: ChatText): Mention<ClockTime>[] {
 export function findDayParts({ text, key }: ChatText): Mention<DayPart>[] {
   return findMentions(key, DAY_PART, ([word], { start, end }) => {
     const writtenWord = text.slice(start, end);
-    if (word === 'toi' && !isSpelledAs(writtenWord, 'tối')) return null;
-    if (word === 'dem' && !isSpelledAs(writtenWord, 'đêm')) return null;
+    if (word === 'toi' || word === 'dem') {
+      // Without diacritics these also mean "I", "to" and "bring".
+      const isBesideDayOrTime =
+        /(?:^|mai|nay) $/.test(getLineBefore(key, start)) ||
+        DAY_OR_TIME.test(getLineAfter(key, end));
+      const isNight =
+        writtenWord.toLowerCase() === word ? isBesideDayOrTime : /^(?:tối|đêm)$/i.test(writtenWord);
+      if (!isNight) return null;
+    }
     if (
       word === 'sang' &&
       /(?:doi|chuyen|giao|gui|mang) $/.test(getLineBefore(key, start)) &&
@@ -119,8 +131,8 @@ function isClockTime(
   if (groups.colonMinute === undefined) {
     return (
       /[hg:]/.test(groups.range ?? '') ||
-      (/\b(?:luc|at) $/.test(before) &&
-        /^(?:$|[,.]| (?:sang|chieu|toi|in the|tomorrow|on)\b)/.test(after))
+      (/\b(?:luc|at) $/.test(before) && /^(?:$|[,.]| on\b)/.test(after)) ||
+      (TIME_PREPOSITION.test(before) && DAY_SUFFIX.test(after))
     );
   }
   if (key.slice(span.start, span.end).includes('.') && !groups.meridiem)

@@ -132,6 +132,33 @@ describe('address and card', () => {
     expect(extractFrom('giao 45 Lê Lợi, Nhà Bè lúc 9h nha').address).toBe('45 Lê Lợi, Nhà Bè');
   });
 
+  test.each([
+    [
+      'a building before the number',
+      'giao tới Sở Tài chính, 142 Lê Lợi',
+      'Sở Tài chính, 142 Lê Lợi',
+    ],
+    ['a person before the number', 'Tặng cô Nguyệt, 8 Phan Bội Châu', '8 Phan Bội Châu'],
+    ['a remark after it', '63 Lê Lai, Hải Phòng nhà cổng xanh', '63 Lê Lai, Hải Phòng'],
+    ['no number', 'Bạn nhận ở đâu ạ\nHighlands Coffee Hồ Gươm', 'Highlands Coffee Hồ Gươm'],
+    ['no capitals', 'giao 56 ngo quyen nhe', '56 ngo quyen'],
+    ['a wrapped name', 'Shop giao bó này tới 22 Phan Đình\nPhùng nhé', '22 Phan Đình Phùng'],
+    ['a town that ends in a place term', '63 Lê Lai, Hải Phòng\ncảm ơn', '63 Lê Lai, Hải Phòng'],
+    ['a correction', 'giao 81 Bạch Đằng\nNhầm, 18 Bạch Đằng', '18 Bạch Đằng'],
+  ])('reads an address with %s', (_description, text, expectedAddress) => {
+    expect(extractFrom(text).address).toBe(expectedAddress);
+  });
+
+  test.each([
+    ['a billing address', 'Xuất hóa đơn về 10 Phổ Quang, Tân Bình'],
+    ["the shop's own address", 'Shop ở đâu vậy\nDạ 58 Hồ Thị Kỷ ạ'],
+    ['a label without an address', 'Địa chỉ: như cũ'],
+    ['a district alone', 'Shop có ship quận 7 không'],
+    ['a quantity of flowers', '50 hồng đỏ gói giấy đen'],
+  ])('does not offer %s', (_description, text) => {
+    expect(extractFrom(text).address).toBeUndefined();
+  });
+
   test('an alley number is not a date', () => {
     expect(extractFrom('giao 20/11 Lê Lợi').dueDate).toBeUndefined();
   });

@@ -41,7 +41,8 @@ export function extractOrderDetails(lines: string[], now: Date, currency = 'VND'
   const times = findClockTimes(withoutPrices);
   const withoutTimes = maskSpans(withoutPrices, times);
   const address = findAddress(withoutTimes);
-  const remainder = maskSpans(withoutTimes, address ? [address] : []);
+  const addressSpans = address ? [address] : [];
+  const remainder = maskSpans(withoutTimes, addressSpans);
 
   const customerNames = [
     ...parseTitleNames(title),
@@ -57,7 +58,12 @@ export function extractOrderDetails(lines: string[], now: Date, currency = 'VND'
   const details: OrderDetails = {
     phones,
     names: listDistinctNames([...customerNames, ...otherNames.map(({ value }) => value)]),
-    recipientPhone: findRecipientPhone(chat, messagePhones, otherNames, customerNames),
+    recipientPhone: findRecipientPhone(
+      maskSpans(chat, addressSpans),
+      messagePhones,
+      otherNames,
+      customerNames,
+    ),
     address: address?.value,
     cardMessage: cardMessages.at(-1)?.value,
     ...(!isCancellation(messages) && {

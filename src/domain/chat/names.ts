@@ -17,6 +17,7 @@ const TITLE_PREFIX = new RegExp(
   `^${joinTerms(`kh, khách hàng, khách quen, khách sỉ, khách(?! sạn), ${HONORIFIC_TERMS}, [ace]`)}(?:[.:] ?| - | )`,
 );
 const HONORIFICS = new Set(`kh, khách, a, c, e, mr, mrs, ${HONORIFIC_TERMS}`.split(/,? +|,\s+/));
+const HONORIFIC = compilePrefix(HONORIFIC_TERMS);
 /** Given names that start with the honorific "anh". */
 const HONORIFIC_LOOKALIKE = /^Anh (?:Thư|Thơ|Đào|Thy)(?= |$)/;
 const ORGANIZATION = new RegExp(
@@ -26,12 +27,13 @@ const ORGANIZATION = new RegExp(
 const CUSTOMER_LABEL = compileTerms(
   `(?:tên )?(?:người|ng) (?:đặt|gửi)(?: hoa| hàng)?(?: là)?, khách(?: hàng)?(?=:), họ (?:và )?tên, sender,
   (?:mình|tôi|tui|em|e|anh|chị|cô|chú) (?:tên(?: là)?|là), tên (?:mình|tôi|em|anh|chị)(?: là)?,
+  (?:mình|tôi|tui)(?= [a-z]+ (?:đây|nè)),
   tên(?=:), my name is, (?<!(?:her|his|'s) )name is, (?<!(?:her|his) )name(?=:), this is, i'm, i am, it's, from(?=:)`,
   'g',
 );
 const OTHER_LABEL = compileTerms(
   `(?:tên )?(?:người|ng) nhận(?: hoa| hàng)?(?: là| tên)?, nn, recipient, receiver, name is, tên(?: là)?,
-  to(?=:), gọi(?: cho)?, (?:giao|gửi) cho, tặng, gặp, liên hệ, lh, call, contact, danh thiếp,
+  to(?=:), gọi(?: cho)?, (?:giao|gửi) cho, (?<=cho )bạn, tặng, gặp, liên hệ, lh, call, contact, danh thiếp,
   ${HONORIFIC_TERMS}`,
   'g',
 );
@@ -40,15 +42,16 @@ const PLAIN_WORDS = /^\p{L}+(?: \p{L}+){0,3}/u;
 const WORDS_AFTER_NAME =
   / (?:S[ĐđDd][Tt]|s[đd]t|nh[aée]|ạ|đây|day|mu[ốo]n|đặt|dat|c[ầa]n|s[ốo]|ở)(?: .*)?$/;
 const NON_NAME =
-  compilePrefix(`shop, sđt, đt, đc, stk, ok, zalo, ơi, số, phone, tel, đặt(?= \\d), nhé,
+  compilePrefix(`shop, sđt, đt, đc, stk, ok, zalo, ơi, số, phone, tel, hotline, contact, call, đặt(?= \\d), nhé,
   cần, muốn, the, i, valentine, tết, noel, ${BANK_TERMS}`);
 /** What separates a label from its name, where that is not a colon or a space. */
 const SEPARATORS: [RegExp, RegExp][] = [
   [/^(?:mrs?|ms|dr|bs|ts|ths)$/, /^\.? ?/],
   [/^danh thiep$/, /^\n/],
-  [/nguoi|ten/, /^:[ \n]?|^ /],
+  [/nguoi|ten/, /^:?[ \n]|^:/],
 ];
-const BARE_HONORIFIC = /^(?:Anh|Chị|Em|Cô|Chú|Bác|Mình|Mẹ|Dạ|Đây|Gọi|Hoặc)$/;
+const BARE_HONORIFIC =
+  /^(?:Anh|Chị|Em|Cô|Chú|Bác|Mình|Mẹ|Dạ|Đây|Gọi|Hoặc|Perfect|Great|Thanks|Sure|Yes|Vâng)$/;
 const MAX_NAME_COUNT = 4;
 
 /** Returns whether `title` names a bank, a carrier or another sender of automatic messages. */
@@ -123,6 +126,15 @@ function findLabelledNames(chat: ChatText, label: RegExp): Mention<string>[] {
   let previousEnd = 0;
   return findMentions(chat.key, label, ([term], { start, end }) => {
     if (start < previousEnd || isInsideProperName(chat.text, start)) return null;
+    // "đi Vũng Tàu" and "Cầu Giấy" only fold to the honorifics "dì" and "cậu".
+    const writtenTerm = chat.text.slice(start, end).toLowerCase();
+    if (
+      !term.includes(' ') &&
+      HONORIFIC.test(term) &&
+      writtenTerm !== term &&
+      !HONORIFICS.has(writtenTerm)
+    )
+      return null;
     const following = chat.key.slice(end, end + 3);
     const separator = (SEPARATORS.find(([terms]) => terms.test(term))?.[1] ?? /^:? /).exec(
       following,

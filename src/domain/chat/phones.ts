@@ -37,7 +37,7 @@ const PHONE_TERMS = `
   số (?:của )?(?:mình|em|e|anh|a|chị|c|tôi|tui|cô|chú|bác|mới|này|mẹ|vợ|bạn), người (?:nhận|đặt|gửi)`;
 const OTHER_NUMBER_TERMS = `
   stk, tk, tài khoản, số thẻ, ngân hàng, bank, account, acct?, a/c, ${BANK_TERMS}, ck (?:vào|qua),
-  chuyển (?:khoản|tiền)(?= vào| qua|:), hoàn (?:cọc|tiền), mst, mã số, thuế(?=:), tax, vận đơn, mvđ, tracking,
+  chuyển (?:khoản|tiền)(?= vào| qua|:), hoàn (?:cọc|tiền), mst, mã số, thuế(?=:), tax, (?<!bến )vận đơn, mvđ, tracking,
   (?<!số |gọi |sđt |cho |của )mã(?= ?[:#\\d]| đơn| gd| giao| hàng| kh| đặt| xác| giảm| vạch| sp| cửa| cổng), code, otp, ref, id,
   cccd, cmnd, căn cước, hộ chiếu, passport, pass, password, mật khẩu, mk wifi, wifi, hđ, hóa đơn,
   hợp đồng, invoice, order (?:no|number), đơn (?:hàng )?số, số đơn, seri, serial, fax,

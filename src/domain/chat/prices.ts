@@ -19,7 +19,7 @@ const NUMBER_WORDS = 'mot hai ba bon nam sau bay tam chin'.split(' ');
 const NUMBER_WORD = `(?:${NUMBER_WORDS.join('|')})`;
 
 const NUMBER = String.raw`\d{1,3}(?:[.,]\d{3}){1,3}(?:[.,]\d\d)?|\d{1,3}(?: \d00| 000){1,2}(?= ?(?:d|vnd))|\d{1,9}(?:[.,]\d{1,2})?`;
-const MILLIONS_REMAINDER = String.raw`(?:\d{1,3}k?| ?ruoi| \d{3}(?: ?(?:k|nghin|ngan))?(?![\d/ ]{2}\d)| (?:\d|${NUMBER_WORD})(?: tram)?(?=$|[\n,.]| (?:nh[ae]|a|nhu|thoi|duoc|dc|em|chi|anh|la)\b))`;
+const MILLIONS_REMAINDER = String.raw`(?:\d{1,3}k?| ?ruoi| \d{3}(?: ?(?:k|nghin|ngan))?(?![\d/ ]{2}\d)| (?:\d|${NUMBER_WORD})(?: tram)?(?=$|[\n,.]| (?!${joinTerms(`${PRODUCT_TERMS}, giờ, h, rưỡi, tầng, ngày, tháng`)}\b)[a-z]))`;
 const UNIT = String.raw`(?:trieu|tr|cu|m)${MILLIONS_REMAINDER}?|million|mil|k|nghin|ngan|ng|tram(?: ruoi)?(?: (?:nghin|ngan))?|xi|lit`;
 const CURRENCY = String.raw`vnd|dong|d|₫|usd|dollars?|do|\$|€|eur|£|aud|sgd|yen|won|baht`;
 const PRICE = new RegExp(
@@ -65,8 +65,8 @@ function isMoneyUnit({ text, key }: ChatText, span: Span, unit: string, suffix: 
   if (unit === 'ng') return Number.parseInt(writtenText, 10) >= 100;
   if (/^m(?!il)/.test(unit))
     return (
-      /^\d(?:[.,]\d+)?M|^\dm\d/.test(writtenText) &&
-      !/\b(?:cao|dai|rong)\b/.test(getLineBefore(key, span.start))
+      /^\d(?:M|[.,]\d+[Mm]|m\d)/.test(writtenText) &&
+      !/\b(?:cao|dai|rong|ke|tall|high)\b/.test(getLineBefore(key, span.start))
     );
   return suffix !== 'do' || isSpelledAs(writtenText.slice(-2), 'đô');
 }

@@ -13,7 +13,7 @@ import {
 const RELATIVE =
   'vợ|chồng|mẹ|má|ba|bố|sếp|người yêu|ny|bạn (?:gái|trai|ấy|đó|này)|(?:cô|chị|anh|em) ấy';
 const RECIPIENT_CUE = compileTerms(
-  `(?:người|ng) nhận, nn, (?<!xác |giờ |ngày )nhận(?=:), (?:giao|gửi|ship)(?: hoa)? (?:cho|tặng)(?! (?:mình|tôi|tui|em|anh|chị)(?! [a-z]+ [(\\d])),
+  `(?:người|ng|bạn|lễ tân) nhận, nn, (?<!xác |giờ |ngày )nhận(?=:), (?:giao|gửi|ship)(?: hoa)? (?:cho|tặng)(?! (?:mình|tôi|tui|em|anh|chị)(?! [a-z]+ [(\\d])),
   tặng(?! \\d), danh thiếp, (?:số|sđt|gọi)(?: của| cho)? (?:${RELATIVE}), (?:tới|đến) nơi gọi, recipient,
   receiver, deliver to, send to, her, his, to(?=:)`,
   'g',

@@ -20,7 +20,7 @@ const STAMP_DAY = joinTerms(String.raw`hôm nay, hôm qua, today, yesterday, t[2
   thứ (?:[2-7]|hai|ba|tư|năm|sáu|bảy), chủ nhật, ${WEEKDAY_TERMS}, \d\d?/\d\d?/\d\d(?:\d\d)?,
   \d\d? (?:thg|th) \d\d?(?:,? \d{4})?, ${joinTerms(MONTH_TERMS)} \d\d?(?:,? \d{4})? at`);
 const TIMESTAMP = new RegExp(
-  `^(?:${CLOCK}(?:,? ${STAMP_DAY}){0,2}|(?:${STAMP_DAY},? ){1,2}(?:luc |at )?${CLOCK}|hom (?:nay|qua)|today|yesterday)[ /✓✔]*$`,
+  `^(?:${CLOCK}(?:,? ${STAMP_DAY}){0,2}|(?:${STAMP_DAY},? ){1,2}(?:luc |at )?(?!\\S+[ap]m)${CLOCK}|hom (?:nay|qua)|today|yesterday)[ /✓✔]*$`,
 );
 const STATUS_ITEM = joinTerms(String.raw`${CLOCK}, \d{1,3} ?%?, [345]g\+?, (?:vo ?)?lte, wi-?fi,
   [il]{1,4}, sim ?\d, [km]b?/s, sos, ${CARRIER_TERMS}`);

@@ -12,9 +12,17 @@ const SHOP_DETAIL = new RegExp(
   'g',
 );
 
+/** A customer's question whose answer, in the next line, is the shop's own address. */
+const SHOP_ADDRESS_ANSWER = new RegExp(
+  `${compileTerms('(?:shop|tiệm|cửa hàng)(?: mình| em| bạn)? (?:ở đâu|ở chỗ nào|số mấy), where is (?:your|the) (?:shop|store)').source}.*\\n+(?:da|[0-9]|we).*`,
+  'g',
+);
+
 /** Finds text whose times, addresses, names and amounts are not the order's. */
 export function findShopDetails({ key }: ChatText): Span[] {
-  return findMentions(key, SHOP_DETAIL, () => true);
+  return [SHOP_DETAIL, SHOP_ADDRESS_ANSWER].flatMap((pattern) =>
+    findMentions(key, pattern, () => true),
+  );
 }
 
 const CANCELLATION = compileTerms(
