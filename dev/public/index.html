@@ -34,6 +34,15 @@
       * {
         scrollbar-width: none;
       }
+      /* react-native-web colours an active switch teal, whatever `thumbColor` is. */
+      [style*='rgb(0, 150, 136)'] {
+        background-color: #fff !important;
+      }
+      /* A covered screen keeps its layout, as on a phone. Otherwise its list measures empty rows. */
+      #root [aria-hidden='true'][style*='display: none'] {
+        display: flex !important;
+        visibility: hidden;
+      }
       .phone-frame {
         margin: auto;
         width: 390px;
