@@ -16,5 +16,6 @@ export async function writeWorkbook(sheets: readonly Sheet[]): Promise<Uint8Arra
     utils.book_append_sheet(workbook, worksheet, name);
   }
   // Apple's Numbers and Quick Look show text only from a shared string table.
-  return new Uint8Array(write(workbook, { type: 'array', bookType: 'xlsx', bookSST: true }));
+  // `buffer` needs no Node Buffer, and skips the binary string that makes `array` twice as slow.
+  return new Uint8Array(write(workbook, { type: 'buffer', bookType: 'xlsx', bookSST: true }));
 }
