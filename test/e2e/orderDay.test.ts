@@ -38,7 +38,7 @@ test('an order goes from onboarding to delivered and paid, and is there after a 
     });
     await tapControl(label);
   }
-  await waitForText('Order again');
+  await waitForText(/^Delivered at/);
 
   await page.reload();
   await tapControl('Customers');
