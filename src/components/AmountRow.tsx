@@ -31,11 +31,14 @@ export function AmountRow({
       className="flex-row items-baseline justify-between gap-3"
     >
       <View className="flex-1">
-        <Text className={isEmphasized ? 'text-base font-bold text-ink' : 'text-sm text-ink-soft'}>
+        <Text
+          maxFontSizeMultiplier={1.4}
+          className={isEmphasized ? 'text-base font-bold text-ink' : 'text-sm text-ink-soft'}
+        >
           {label}
         </Text>
         {detail ? (
-          <Text numberOfLines={1} className="text-xs text-muted">
+          <Text numberOfLines={1} maxFontSizeMultiplier={1.4} className="text-xs text-muted">
             {detail}
           </Text>
         ) : null}

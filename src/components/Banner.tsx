@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Text, View } from 'react-native';
 
+import { useIsCompact } from '../hooks/useIsCompact';
 import { colors, type ColorName } from '../theme/colors';
 import { Icon, type IconName } from './Icon';
 import { IconButton } from './IconButton';
@@ -32,6 +33,7 @@ export function Banner({
   onDismiss,
 }: BannerProps): ReactNode {
   const { t } = useTranslation();
+  const isCompact = useIsCompact();
   const { className, color } = TONES[tone];
   const textStyle = { color: colors[color] };
   return (
@@ -46,8 +48,11 @@ export function Banner({
         <Text role={tone === 'danger' ? 'alert' : undefined} className="text-sm" style={textStyle}>
           {message}
         </Text>
+        {action && isCompact && (
+          <TextButton {...action} color={color} className="-mb-2.5 -mt-1 self-start" />
+        )}
       </View>
-      {action && <TextButton {...action} color={color} className="max-w-24" />}
+      {action && !isCompact && <TextButton {...action} color={color} className="max-w-24" />}
       {onDismiss && (
         <View className="-mx-2">
           <IconButton icon="close" color={color} label={t('common.dismiss')} onPress={onDismiss} />

@@ -37,7 +37,8 @@ export function Button({
   className = '',
 }: ButtonProps): ReactNode {
   const { className: variantClassName, color } = VARIANTS[variant];
-  const sizeClassName = size === 'large' ? 'min-h-14 rounded-2xl px-5' : 'min-h-12 rounded-xl px-3';
+  const sizeClassName =
+    size === 'large' ? 'min-h-14 gap-2 rounded-2xl px-4' : 'min-h-12 gap-1.5 rounded-xl px-2';
   return (
     <Pressable
       role="button"
@@ -45,7 +46,7 @@ export function Button({
       aria-busy={isBusy}
       disabled={isDisabled || isBusy}
       onPress={() => onPress()}
-      className={`flex-row items-center justify-center gap-2 py-2 ${sizeClassName} ${variantClassName} ${isDisabled ? 'opacity-40' : 'opacity-100 active:opacity-80'} ${className}`}
+      className={`flex-row items-center justify-center py-2 ${sizeClassName} ${variantClassName} ${isDisabled ? 'opacity-40' : 'opacity-100 active:opacity-80'} ${className}`}
     >
       {isBusy && <ActivityIndicator color={colors[color]} aria-hidden />}
       {!isBusy && icon && <Icon name={icon} color={color} />}

@@ -24,6 +24,7 @@ export function Chip({ label, onPress, icon, isSelected }: ChipProps): ReactNode
       {shownIcon && <Icon name={shownIcon} size={16} color={isSelected ? 'surface' : 'muted'} />}
       <Text
         numberOfLines={1}
+        maxFontSizeMultiplier={1.5}
         className={`shrink text-sm font-semibold ${isSelected ? 'text-surface' : 'text-ink'}`}
       >
         {label}

@@ -28,12 +28,16 @@ export function Field({
   return (
     <View className={`gap-1.5 ${className}`}>
       <View className="flex-row justify-between gap-2">
-        <Text className="shrink text-sm font-semibold text-ink">
+        <Text maxFontSizeMultiplier={1.5} className="shrink text-sm font-semibold text-ink">
           {label}
           {isRequired && <Text className="text-danger"> *</Text>}
         </Text>
         {labelDetail ? (
-          <Text numberOfLines={1} className="flex-1 text-right text-sm font-medium text-accent">
+          <Text
+            numberOfLines={1}
+            maxFontSizeMultiplier={1.3}
+            className="flex-1 text-right text-sm font-medium text-accent"
+          >
             {labelDetail}
           </Text>
         ) : null}

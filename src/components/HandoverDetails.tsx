@@ -6,6 +6,7 @@ import type { Order } from '../domain/order';
 import { formatPhone } from '../domain/phone';
 import { ContactButtons } from './ContactButtons';
 import { Icon } from './Icon';
+import { NoteBlock } from './NoteBlock';
 
 type Handover = Pick<
   Order,
@@ -52,22 +53,8 @@ export function HandoverDetails({ order }: { order: Handover }): ReactNode {
           </Text>
         </View>
       </View>
-      {order.cardMessage && (
-        <View className="flex-row gap-2.5 rounded-xl bg-warning-tint p-3">
-          <Icon name="mail-outline" size={18} color="warning" />
-          <Text selectable className="flex-1 text-sm italic text-ink">
-            {order.cardMessage}
-          </Text>
-        </View>
-      )}
-      {order.note && (
-        <View className="flex-row gap-2.5 rounded-xl bg-accent-tint p-3">
-          <Icon name="document-text-outline" size={18} color="accent" />
-          <Text selectable className="flex-1 text-sm text-ink">
-            {order.note}
-          </Text>
-        </View>
-      )}
+      {order.cardMessage ? <NoteBlock kind="cardMessage" text={order.cardMessage} /> : null}
+      {order.note ? <NoteBlock kind="note" text={order.note} /> : null}
     </>
   );
 }

@@ -5,6 +5,8 @@ import { shallowEqual } from 'react-redux';
 
 import type { OrderSummary } from '../domain/order';
 import { useFormatters } from '../hooks/useFormatters';
+import { useIsCompact } from '../hooks/useIsCompact';
+import { colors, type ColorName } from '../theme/colors';
 import { AdvanceButton } from './AdvanceButton';
 import { Icon } from './Icon';
 import { OrderCardLayout } from './OrderCardLayout';
@@ -38,6 +40,7 @@ export const OrderCard = memo(function OrderCard({
   onToggle,
 }: OrderCardProps): ReactNode {
   const { t } = useTranslation();
+  const isCompact = useIsCompact();
   const toggleOrder = onToggle && (() => onToggle(order.id));
   const isSelecting = isSelected !== undefined && toggleOrder !== undefined;
   return (
@@ -46,7 +49,11 @@ export const OrderCard = memo(function OrderCard({
       title={order.customerName}
       isDayShown={isDayShown}
       thumbnail={
-        <OrderThumbnail photoId={order.photoId} firstFlowerName={order.firstFlowerName} size={60} />
+        <OrderThumbnail
+          photoId={order.photoId}
+          firstFlowerName={order.firstFlowerName}
+          size={isCompact ? 48 : 60}
+        />
       }
       note={<BalanceLabel order={order} />}
       action={
@@ -78,13 +85,21 @@ function BalanceLabel({ order }: { order: OrderSummary }): ReactNode {
   const { t } = useTranslation();
   const { formatMoney } = useFormatters();
   if (order.status === 'cancelled') return null;
-  if (order.dueAmount === 0) {
-    return <Text className="text-sm font-semibold text-paid">{t('common.paid')}</Text>;
-  }
+
   const amount = formatMoney(Math.abs(order.dueAmount));
-  return order.dueAmount > 0 ? (
-    <Text className="text-sm font-semibold text-due">{t('common.due', { amount })}</Text>
-  ) : (
-    <Text className="text-sm font-semibold text-approval">{t('common.overpaid', { amount })}</Text>
+  if (order.dueAmount > 0) return <BalanceText color="due" text={t('common.due', { amount })} />;
+  if (order.dueAmount === 0) return <BalanceText color="paid" text={t('common.paid')} />;
+  return <BalanceText color="approval" text={t('common.overpaid', { amount })} />;
+}
+
+function BalanceText({ color, text }: { color: ColorName; text: string }): ReactNode {
+  return (
+    <Text
+      maxFontSizeMultiplier={1.4}
+      className="text-sm font-semibold"
+      style={{ color: colors[color] }}
+    >
+      {text}
+    </Text>
   );
 }

@@ -78,6 +78,7 @@ function OrderLines({
         <Text
           numberOfLines={1}
           ellipsizeMode="middle"
+          maxFontSizeMultiplier={1.4}
           className="flex-1 text-base font-bold text-ink"
         >
           {title}
@@ -90,7 +91,11 @@ function OrderLines({
         </Text>
       </View>
       <View className="flex-row items-center gap-2">
-        <Text numberOfLines={1} className="flex-1 text-sm text-ink-soft">
+        <Text
+          numberOfLines={1}
+          maxFontSizeMultiplier={1.4}
+          className="flex-1 text-sm text-ink-soft"
+        >
           {order.description}
         </Text>
         {delayMs !== null && (
@@ -106,7 +111,7 @@ function OrderLines({
       </View>
       <View className="flex-row items-center gap-1">
         <Icon name={isPickup ? 'storefront-outline' : 'location-outline'} size={13} color="muted" />
-        <Text numberOfLines={1} className="flex-1 text-xs text-muted">
+        <Text numberOfLines={1} maxFontSizeMultiplier={1.5} className="flex-1 text-xs text-muted">
           {isPickup ? t('common.pickup') : (order.address ?? t('orderDetail.noAddress'))}
         </Text>
         <Text maxFontSizeMultiplier={1.3} className="pl-1 text-xs text-muted">

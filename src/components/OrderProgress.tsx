@@ -47,19 +47,19 @@ export function OrderProgress({
 
   return (
     <>
-      <View className="flex-row items-center gap-2">
-        <View className="flex-1">
-          <Text maxFontSizeMultiplier={1.4} className="text-lg font-bold text-ink">
+      <View>
+        <View className="flex-row items-center gap-2">
+          <Text maxFontSizeMultiplier={1.4} className="flex-1 text-lg font-bold text-ink">
             {formatRelativeDay(dueAt, now)} · {formatTime(dueAt)}
           </Text>
-          <Text
-            maxFontSizeMultiplier={1.4}
-            className={`text-sm ${isOrderLate ? 'font-semibold text-danger' : 'text-muted'}`}
-          >
-            {describeTiming()}
-          </Text>
+          <StatusPill status={status} fulfilment={fulfilment} />
         </View>
-        <StatusPill status={status} fulfilment={fulfilment} />
+        <Text
+          maxFontSizeMultiplier={1.4}
+          className={`text-sm ${isOrderLate ? 'font-semibold text-danger' : 'text-muted'}`}
+        >
+          {describeTiming()}
+        </Text>
       </View>
       {status !== 'cancelled' && (
         <StatusStepper

@@ -5,12 +5,15 @@ interface SegmentedControlProps<Value extends string> {
   options: readonly { value: Value; label: string }[];
   value: Value;
   onChange: (value: Value) => void;
+  /** Sizes each segment by its label, for labels of very different lengths. */
+  isProportional?: boolean;
 }
 
 export function SegmentedControl<Value extends string>({
   options,
   value,
   onChange,
+  isProportional = false,
 }: SegmentedControlProps<Value>): ReactNode {
   return (
     <View role="tablist" className="flex-row rounded-xl bg-fill px-1">
@@ -23,7 +26,7 @@ export function SegmentedControl<Value extends string>({
             aria-label={option.label}
             aria-selected={isSelected}
             onPress={() => onChange(option.value)}
-            className="min-h-11 flex-1 py-1 active:opacity-70"
+            className={`min-h-11 py-1 active:opacity-70 ${isProportional ? 'shrink grow' : 'flex-1'}`}
           >
             <View
               className={`grow justify-center rounded-lg px-1 ${isSelected ? 'bg-surface' : 'bg-transparent'}`}

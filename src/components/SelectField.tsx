@@ -34,6 +34,7 @@ export function SelectField({
         className={`${getFieldBoxClassName(Boolean(fieldProps.error))} gap-2 px-3.5 py-2.5 active:bg-canvas`}
       >
         <Text
+          maxFontSizeMultiplier={1.4}
           className={`flex-1 text-base ${value === null || isDisabled ? 'text-muted' : 'text-ink'}`}
         >
           {value ?? placeholder}

@@ -9,6 +9,7 @@ interface TextButtonProps {
   onPress: () => void;
   icon?: IconName;
   color?: ColorName;
+  isDisabled?: boolean;
   className?: string;
 }
 
@@ -17,20 +18,23 @@ export function TextButton({
   onPress,
   icon,
   color = 'accent',
+  isDisabled = false,
   className = '',
 }: TextButtonProps): ReactNode {
+  const shownColor = isDisabled ? 'muted' : color;
   return (
     <Pressable
       role="button"
       aria-label={label}
+      disabled={isDisabled}
       onPress={() => onPress()}
       className={`min-h-11 min-w-11 flex-row items-center justify-center gap-1.5 active:opacity-60 ${className}`}
     >
-      {icon && <Icon name={icon} size={18} color={color} />}
+      {icon && <Icon name={icon} size={18} color={shownColor} />}
       <Text
         maxFontSizeMultiplier={1.5}
         className="shrink text-sm font-semibold"
-        style={{ color: colors[color] }}
+        style={{ color: colors[shownColor] }}
       >
         {label}
       </Text>

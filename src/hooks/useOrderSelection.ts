@@ -1,9 +1,8 @@
-import { useFocusEffect } from '@react-navigation/native';
 import { useCallback, useState } from 'react';
-import { BackHandler, Platform } from 'react-native';
 
 import type { OrderSummary } from '../domain/order';
 import { isOpenStatus } from '../domain/status';
+import { useAndroidBack } from './useAndroidBack';
 
 export interface OrderSelection {
   /** Null outside selection mode. */
@@ -20,18 +19,8 @@ export interface OrderSelection {
 /** Selects among the open ones of `orders`. Android's back button ends the selection. */
 export function useOrderSelection(orders: readonly OrderSummary[]): OrderSelection {
   const [selectedIds, setSelectedIds] = useState<ReadonlySet<string> | null>(null);
-  const isSelecting = selectedIds !== null;
-
-  useFocusEffect(
-    useCallback(() => {
-      if (!isSelecting || Platform.OS !== 'android') return;
-      const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
-        setSelectedIds(null);
-        return true;
-      });
-      return () => subscription.remove();
-    }, [isSelecting]),
-  );
+  const endSelection = useCallback(() => setSelectedIds(null), []);
+  useAndroidBack(selectedIds ? endSelection : null);
 
   const toggleOrder = useCallback((orderId: string) => {
     setSelectedIds((previousIds) => {
@@ -48,6 +37,6 @@ export function useOrderSelection(orders: readonly OrderSummary[]): OrderSelecti
     selectedOrders: selectableOrders.filter((order) => selectedIds?.has(order.id)),
     toggleOrder,
     selectOrders: (chosenOrders) => setSelectedIds(new Set(chosenOrders.map((order) => order.id))),
-    endSelection: () => setSelectedIds(null),
+    endSelection,
   };
 }

@@ -56,15 +56,14 @@ describe('speed', () => {
     });
   });
 
-  test('Order again takes at most 5 taps from Today', async () => {
-    const app = await launchShopWithOrder();
-    const tapCount = await tapControls([
-      /Nguyễn Thu Hà/,
-      'Order again',
-      'Tomorrow',
-      'Next: Payment',
-      'Save order',
-    ]);
+  test.each([
+    ['a delivered order', PAST_ORDER],
+    ['an open order', buildOrder({ recipientName: 'Cô Lan' })],
+  ])('Order again on %s takes at most 5 taps from Today', async (_description, order) => {
+    const app = await launchShopWithOrder(order);
+    await openOrder(/Nguyễn Thu Hà/);
+    const tapCount =
+      1 + (await tapControls(['Order again', 'Tomorrow', 'Next: Payment', 'Save order']));
 
     await screen.findByText('Order #2');
     expect(tapCount).toBeLessThanOrEqual(5);
@@ -117,15 +116,30 @@ describe('the Customer step', () => {
 });
 
 describe('the Product step', () => {
-  test('completes a flower name and counts its stems', async () => {
+  test('completes a flower name', async () => {
     await launchShopWithOrder();
     await startOrder();
     await tapControl('Add flower');
     await typeText('Flower name', 'huong d');
     await tapControl('Sunflower');
     await waitUntilTextIsGone('Flower name');
-    await tapControl('More sunflower');
+    expect(screen.getByLabelText('Stems of sunflower')).toHaveDisplayValue('1');
+  });
+
+  test('adds a stem on the plus button', async () => {
+    await launchShopWithOrder();
+    await startOrder();
+    await typeText('Description', 'Sunflower basket');
+    await tapControls(['1 sunflower', 'More sunflower']);
     expect(screen.getByLabelText('Stems of sunflower')).toHaveDisplayValue('2');
+  });
+
+  test('adds a flower that the description names, with its stems', async () => {
+    await launchShopWithOrder();
+    await startOrder();
+    await typeText('Description', 'bo 15 huong duong');
+    await tapControl('15 sunflower');
+    expect(await screen.findByLabelText('Stems of sunflower')).toHaveDisplayValue('15');
   });
 
   test('is shown with its error when the order is saved without a product', async () => {

@@ -95,7 +95,7 @@ describe('Order again with an unfinished draft', () => {
     await launchShop();
     await leaveUnfinishedDraft();
     await openOrder(/Nguyễn Thu Hà/);
-    await tapControls(['More actions', 'Order again']);
+    await tapControl('Order again');
   });
 
   test('can continue the draft', async () => {

@@ -31,6 +31,16 @@ test('a double tap on Save payment records the amount due once', async () => {
   expect(await readPayments(app)).toMatchObject([{ amount: 200_000 }, { amount: 300_000 }]);
 });
 
+test('the main button of a delivered order collects what is due', async () => {
+  await launchApp({ changes: [buildShop(), buildCustomer(), buildOrder({ status: 'delivered' })] });
+  await openScreen('OrderDetail', { orderId: 'order-1' });
+  await tapControl('Collect 500,000 ₫');
+
+  await tapControl('Save payment');
+
+  expect(await screen.findByLabelText('Due 0 ₫')).toBeOnTheScreen();
+});
+
 test('a payment can be given an earlier date', async () => {
   const app = await openOrder();
   await tapControl('Record payment');
@@ -112,15 +122,25 @@ test.each([
   expect(await screen.findByLabelText(expectedRow)).toBeOnTheScreen();
 });
 
-test('sharing the invoice sends a PNG and logs it', async () => {
-  const app = await openOrder();
-  await tapControl('Invoice');
+describe('sharing the invoice', () => {
+  async function shareInvoice() {
+    const app = await openOrder();
+    await tapControl('Invoice');
+    await tapControl('Share invoice');
+    await tapControl('Back');
+    return app;
+  }
 
-  await tapControl('Share invoice');
-  await tapControl('Back');
+  test('sends a PNG', async () => {
+    const app = await shareInvoice();
+    await screen.findByText('Invoice shared');
+    expect(app.services.fileSharer.sharedFiles).toMatchObject([{ mimeType: 'image/png' }]);
+  });
 
-  expect(await screen.findByText('Invoice shared')).toBeOnTheScreen();
-  expect(app.services.fileSharer.sharedFiles).toMatchObject([{ mimeType: 'image/png' }]);
+  test('is logged on the order', async () => {
+    await shareInvoice();
+    expect(await screen.findByText('Invoice shared')).toBeOnTheScreen();
+  });
 });
 
 describe('a customer with two unpaid orders', () => {

@@ -25,7 +25,7 @@ describe('the peak day', () => {
   async function advanceAllOrders() {
     await tapControl('Select');
     await tapControl('Select all');
-    await tapControl('Advance 50');
+    await tapControl('Move 50 to In progress');
     await findControl('In progress: 50');
   }
 
@@ -37,6 +37,15 @@ describe('the peak day', () => {
     await advanceAllOrders();
 
     expect(commitTopics.filter((topic) => topic === 'order')).toHaveLength(1);
+  });
+
+  test('the button names no status when the selected orders differ', async () => {
+    await launchShop({}, { status: 'delivering' });
+    await tapControl('Select');
+
+    await tapControl('Select all');
+
+    expect(await findControl('Move 2 to the next step')).toBeOnTheScreen();
   });
 
   test('one Undo returns all of them', async () => {
@@ -139,9 +148,11 @@ describe('printing', () => {
     expect(await printOrder('Card')).toContain('&#60;b&#62;Mẹ&#60;/b&#62; &#38; con');
   });
 
-  test('the work ticket has the flowers and no price', async () => {
-    const page = await printOrder('Work ticket');
-    expect(page).toContain('20 red rose<');
-    expect(page).not.toContain('500');
+  test('the work ticket lists the flowers', async () => {
+    expect(await printOrder('Work ticket')).toContain('20 red rose<');
+  });
+
+  test('the work ticket has no price', async () => {
+    expect(await printOrder('Work ticket')).not.toContain('500');
   });
 });

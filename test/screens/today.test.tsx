@@ -19,12 +19,20 @@ test('a shop without orders sees the empty state', async () => {
   expect(await screen.findByText('No orders yet — add your first')).toBeOnTheScreen();
 });
 
-test('one tap advances an order with a haptic tick', async () => {
-  const app = await openToday({});
+test('one tap advances an order', async () => {
+  await openToday({});
 
   await tapControl('Move order #1 to In progress');
 
   expect(await findControl('In progress: 1')).toBeOnTheScreen();
+});
+
+test('advancing an order plays a haptic tick', async () => {
+  const app = await openToday({});
+
+  await tapControl('Move order #1 to In progress');
+
+  await findControl('In progress: 1');
   expect(app.services.haptics.tickCount).toBe(1);
 });
 

@@ -33,6 +33,10 @@ export const scenes: Scene[] = [
       await captureScreen('overpaid');
 
       await openScreen('OrderDetail', {
+        orderId: await findId("orders WHERE status = 'delivered' AND total > paid_amount"),
+      });
+      await captureScreen('delivered-unpaid');
+      await openScreen('OrderDetail', {
         orderId: await findId('orders WHERE cancelled_at IS NOT NULL'),
       });
       await captureScreen('cancelled');

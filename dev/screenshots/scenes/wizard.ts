@@ -77,6 +77,9 @@ async function showRefusals(context: SceneContext): Promise<void> {
 
   await waitForText(t('wizard.addLine'));
   await captureScreen('product-blank');
+  await typeText(t('wizard.description'), 'Bó 15 hướng dương mix baby');
+  await captureScreen('described-flowers');
+  await typeText(t('wizard.description'), '');
   await typeText(t('wizard.quantity'), '0');
   await typeText(t('wizard.unitPrice'), '500');
   await showNextStep(context, 'delivery');

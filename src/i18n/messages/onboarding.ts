@@ -17,7 +17,7 @@ export const onboarding = defineMessages({
     finish: 'Open my order book',
   },
   vi: {
-    tagline: 'Hôm nay giao gì, cần mua hoa nào, ai còn thiếu tiền.',
+    tagline: 'Hôm nay giao gì, cần mua hoa nào, ai còn nợ.',
     privacy: 'Không cần tài khoản. Đơn hàng nằm trên máy bạn.',
     start: 'Tạo tiệm của tôi',
     shopStep: 'Tiệm của bạn',

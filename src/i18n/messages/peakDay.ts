@@ -7,7 +7,9 @@ export const peakDay = defineMessages({
     selected: '{{count}} selected',
     selectAll: 'Select all',
     selectNone: 'Select none',
-    advance: 'Advance {{count}}',
+    advance: 'Move {{count}} to the next step',
+    advanceTo: 'Move {{count}} to {{status}}',
+    chooseOrders: 'Choose orders',
     advanced_one: '{{count}} order moved on',
     advanced_other: '{{count}} orders moved on',
     run: {
@@ -35,7 +37,9 @@ export const peakDay = defineMessages({
     selected: 'Đã chọn {{count}}',
     selectAll: 'Chọn hết',
     selectNone: 'Bỏ chọn',
-    advance: 'Chuyển {{count}} đơn',
+    advance: 'Chuyển {{count}} đơn sang bước tiếp',
+    advanceTo: 'Chuyển {{count}} đơn sang {{status}}',
+    chooseOrders: 'Hãy chọn đơn',
     advanced_other: 'Đã chuyển {{count}} đơn sang bước tiếp',
     run: {
       share: 'Gửi shipper',

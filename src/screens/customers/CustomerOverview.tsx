@@ -9,6 +9,7 @@ import { ContactButtons } from '../../components/ContactButtons';
 import { Icon } from '../../components/Icon';
 import { IconBadge } from '../../components/IconBadge';
 import { ROW_CLASS_NAME } from '../../components/ListRow';
+import { NoteBlock } from '../../components/NoteBlock';
 import type { Customer } from '../../domain/customer';
 import type { CustomerDetail } from '../../domain/customerDetail';
 import { formatCount } from '../../domain/money';
@@ -30,7 +31,7 @@ export function CustomerOverview({ detail }: { detail: CustomerDetail }): ReactN
             className="items-end"
           />
         </View>
-        <BalanceRow detail={detail} />
+        <OutstandingRow detail={detail} />
       </Card>
     </View>
   );
@@ -45,7 +46,7 @@ function ProfileCard({ customer }: { customer: Customer }): ReactNode {
       <View className="flex-row items-center gap-3">
         <Avatar name={name} size={56} />
         <View className="flex-1">
-          <Text role="heading" className="text-xl font-bold text-ink">
+          <Text role="heading" maxFontSizeMultiplier={1.4} className="text-xl font-bold text-ink">
             {name}
           </Text>
           <Text className="text-sm text-muted">
@@ -62,14 +63,7 @@ function ProfileCard({ customer }: { customer: Customer }): ReactNode {
         </Text>
         {phone ? <ContactButtons name={name} phone={phone} /> : null}
       </View>
-      {note ? (
-        <View className="flex-row gap-2.5 rounded-xl bg-warning-tint p-3">
-          <Icon name="document-text-outline" size={18} color="warning" />
-          <Text selectable className="flex-1 text-sm text-ink">
-            {note}
-          </Text>
-        </View>
-      ) : null}
+      {note ? <NoteBlock kind="note" text={note} /> : null}
     </Card>
   );
 }
@@ -91,7 +85,7 @@ function Figure({ label, value, className }: FigureProps): ReactNode {
   );
 }
 
-function BalanceRow({ detail }: { detail: CustomerDetail }): ReactNode {
+function OutstandingRow({ detail }: { detail: CustomerDetail }): ReactNode {
   const { t } = useTranslation();
   const { formatMoney } = useFormatters();
   const navigation = useNavigation();

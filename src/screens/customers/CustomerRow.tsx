@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pressable, Text, View } from 'react-native';
 
@@ -15,7 +15,12 @@ interface CustomerRowProps {
 }
 
 /** The rows of a virtualised list cannot share a `Card`, so each draws its part of one. */
-export function CustomerRow({ customer, isFirst, isLast, onPress }: CustomerRowProps): ReactNode {
+export const CustomerRow = memo(function CustomerRow({
+  customer,
+  isFirst,
+  isLast,
+  onPress,
+}: CustomerRowProps): ReactNode {
   const { t } = useTranslation();
   const { formatMoney } = useFormatters();
   const orderCountText = t('common.orderCount', { count: customer.orderCount });
@@ -27,7 +32,12 @@ export function CustomerRow({ customer, isFirst, isLast, onPress }: CustomerRowP
     >
       <Avatar name={customer.name} />
       <View className="flex-1">
-        <Text numberOfLines={1} className="text-base font-bold text-ink">
+        <Text
+          numberOfLines={1}
+          ellipsizeMode="middle"
+          maxFontSizeMultiplier={1.5}
+          className="text-base font-bold text-ink"
+        >
           {customer.name}
         </Text>
         <View className="flex-row flex-wrap items-baseline justify-between gap-x-2">
@@ -35,7 +45,7 @@ export function CustomerRow({ customer, isFirst, isLast, onPress }: CustomerRowP
             {customer.phone ? `${formatPhone(customer.phone)} · ${orderCountText}` : orderCountText}
           </Text>
           {customer.outstandingAmount > 0 && (
-            <Text className="text-sm font-semibold text-due">
+            <Text maxFontSizeMultiplier={1.4} className="text-sm font-semibold text-due">
               {t('common.owes', { amount: formatMoney(customer.outstandingAmount) })}
             </Text>
           )}
@@ -43,4 +53,4 @@ export function CustomerRow({ customer, isFirst, isLast, onPress }: CustomerRowP
       </View>
     </Pressable>
   );
-}
+});

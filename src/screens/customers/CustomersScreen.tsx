@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { useState, type ReactNode } from 'react';
+import { useCallback, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { EmptyState } from '../../components/EmptyState';
@@ -17,6 +17,10 @@ export function CustomersScreen(): ReactNode {
   const navigation = useNavigation();
   const [searchText, setSearchText] = useState('');
   const { data: count } = useCountCustomersQuery();
+  const openCustomer = useCallback(
+    ({ id }: { id: string }) => navigation.navigate('CustomerDetail', { customerId: id }),
+    [navigation],
+  );
   const subtitle =
     count === undefined
       ? undefined
@@ -37,7 +41,7 @@ export function CustomersScreen(): ReactNode {
     >
       <CustomerList
         searchText={searchText}
-        onSelect={({ id }) => navigation.navigate('CustomerDetail', { customerId: id })}
+        onSelect={openCustomer}
         emptyState={
           <EmptyState
             icon="people-outline"

@@ -7,11 +7,13 @@ import { Card } from '../../components/Card';
 import { countDaysBetween } from '../../domain/dates';
 import type { Debt } from '../../domain/debts';
 import { useFormatters } from '../../hooks/useFormatters';
+import { useIsCompact } from '../../hooks/useIsCompact';
 import { useTodayStart } from '../../store/hooks';
 
 export function DebtRow({ debt, onPress }: { debt: Debt; onPress: () => void }): ReactNode {
   const { t } = useTranslation();
   const { formatMoney } = useFormatters();
+  const isCompact = useIsCompact();
   const ageInDays = countDaysBetween(debt.oldestDueAt, useTodayStart());
 
   function describeAge(): string {
@@ -29,14 +31,23 @@ export function DebtRow({ debt, onPress }: { debt: Debt; onPress: () => void }):
       >
         <Avatar name={debt.customerName} />
         <View className="flex-1">
-          <Text numberOfLines={1} className="text-base font-bold text-ink">
+          <Text
+            numberOfLines={1}
+            ellipsizeMode="middle"
+            maxFontSizeMultiplier={1.5}
+            className="text-base font-bold text-ink"
+          >
             {debt.customerName}
           </Text>
-          <View className="flex-row flex-wrap items-baseline justify-between gap-x-2">
+          <View
+            className={isCompact ? '' : 'flex-row flex-wrap items-baseline justify-between gap-x-2'}
+          >
             <Text className="text-sm text-muted">
               {t('common.orderCount', { count: debt.orderCount })} · {describeAge()}
             </Text>
-            <Text className="text-base font-bold text-due">{formatMoney(debt.amount)}</Text>
+            <Text maxFontSizeMultiplier={1.4} className="text-base font-bold text-due">
+              {formatMoney(debt.amount)}
+            </Text>
           </View>
         </View>
       </Pressable>

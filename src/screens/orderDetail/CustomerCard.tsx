@@ -9,10 +9,12 @@ import { ContactButtons } from '../../components/ContactButtons';
 import { HandoverDetails } from '../../components/HandoverDetails';
 import type { OrderDetail } from '../../domain/orderDetail';
 import { formatPhone } from '../../domain/phone';
+import { useIsCompact } from '../../hooks/useIsCompact';
 
 export function CustomerCard({ detail: { customer, order } }: { detail: OrderDetail }): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const isCompact = useIsCompact();
   return (
     <Card className="gap-3">
       {customer && (
@@ -22,13 +24,17 @@ export function CustomerCard({ detail: { customer, order } }: { detail: OrderDet
             onPress={() => navigation.navigate('CustomerDetail', { customerId: customer.id })}
             className="flex-1 flex-row items-center gap-3 active:opacity-70"
           >
-            <Avatar name={customer.name} />
+            {!isCompact && <Avatar name={customer.name} />}
             <View className="flex-1">
               <Text className="text-base font-bold text-ink">{customer.name}</Text>
-              <Text className="text-sm text-muted">
-                {customer.phone ? `${formatPhone(customer.phone)} · ` : ''}
-                {t('common.orderCount', { count: customer.orderCount })}
-              </Text>
+              <View className="flex-row flex-wrap gap-x-2.5">
+                {customer.phone && (
+                  <Text className="text-sm text-ink-soft">{formatPhone(customer.phone)}</Text>
+                )}
+                <Text className="text-sm text-muted">
+                  {t('common.orderCount', { count: customer.orderCount })}
+                </Text>
+              </View>
             </View>
           </Pressable>
           {customer.phone && <ContactButtons name={customer.name} phone={customer.phone} />}

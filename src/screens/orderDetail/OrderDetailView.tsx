@@ -5,7 +5,6 @@ import { View } from 'react-native';
 import { Button } from '../../components/Button';
 import { IconButton } from '../../components/IconButton';
 import { LineFlowers } from '../../components/LineFlowers';
-import { NextStatusButton } from '../../components/NextStatusButton';
 import { OrderProgress } from '../../components/OrderProgress';
 import { Screen } from '../../components/Screen';
 import { Section } from '../../components/Section';
@@ -15,11 +14,14 @@ import { formatOrderNumber } from '../../domain/order';
 import type { OrderDetail } from '../../domain/orderDetail';
 import { isOpenStatus } from '../../domain/status';
 import { PaymentSection } from '../payments/PaymentSection';
+import { PaymentSheet } from '../payments/PaymentSheet';
+import { useOrderPayments } from '../payments/useOrderPayments';
 import { PhotoSection } from '../photos/PhotoSection';
 import { AssigneeSection } from '../staff/AssigneeSection';
 import { ActivityLog } from './ActivityLog';
 import { CustomerCard } from './CustomerCard';
 import { FeedbackSection } from './FeedbackSection';
+import { OrderFooter } from './OrderFooter';
 import { useOrderActions } from './useOrderActions';
 import { useOrderMenu } from './useOrderMenu';
 
@@ -28,6 +30,8 @@ export function OrderDetailView({ detail }: { detail: OrderDetail }): ReactNode 
   const { order, status } = detail;
   const actions = useOrderActions(detail);
   const openMenu = useOrderMenu(detail, actions);
+  const { sheetProps, openPaymentSheet, openRefundSheet } = useOrderPayments(detail);
+  const isRepeatInFooter = status === 'delivered' && detail.dueAmount <= 0;
 
   const header = (
     <StackHeader
@@ -53,37 +57,17 @@ export function OrderDetailView({ detail }: { detail: OrderDetail }): ReactNode 
   );
 
   const footer = (
-    <>
-      {status !== 'cancelled' && (
-        <Button
-          label={t('orderDetail.invoice')}
-          icon="qr-code-outline"
-          variant="secondary"
-          onPress={actions.openInvoice}
-        />
-      )}
-      <NextStatusButton
-        status={status}
-        fulfilment={order.fulfilment}
-        onPress={actions.advanceOrder}
-      />
-      {status === 'delivered' && (
-        <Button
-          label={t('orderDetail.orderAgain')}
-          className="flex-1"
-          onPress={actions.repeatOrder}
-        />
-      )}
-      {status === 'cancelled' && (
-        <Button label={t('orderDetail.reopen')} className="flex-1" onPress={actions.reopenOrder} />
-      )}
-    </>
+    <OrderFooter detail={detail} actions={actions} onRecordPayment={openPaymentSheet} />
   );
 
   return (
     <Screen header={header} footer={footer}>
       <CustomerCard detail={detail} />
-      <PaymentSection detail={detail} />
+      <PaymentSection
+        detail={detail}
+        onRecordPayment={openPaymentSheet}
+        onRefund={openRefundSheet}
+      />
       <PhotoSection detail={detail} />
       <AssigneeSection order={order} />
       {order.pricing.lines.some((line) => line.flowers.length > 0) && (
@@ -96,6 +80,15 @@ export function OrderDetailView({ detail }: { detail: OrderDetail }): ReactNode 
       )}
       <FeedbackSection order={order} />
       <ActivityLog detail={detail} />
+      {!isRepeatInFooter && (
+        <Button
+          label={t('orderDetail.orderAgain')}
+          icon="repeat"
+          variant="tinted"
+          size="medium"
+          onPress={actions.repeatOrder}
+        />
+      )}
       <View className="flex-row flex-wrap justify-center gap-x-8">
         {isOpenStatus(status) && (
           <TextButton
@@ -112,6 +105,7 @@ export function OrderDetailView({ detail }: { detail: OrderDetail }): ReactNode 
           onPress={actions.deleteOrder}
         />
       </View>
+      {sheetProps && <PaymentSheet {...sheetProps} />}
     </Screen>
   );
 }

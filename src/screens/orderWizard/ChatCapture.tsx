@@ -18,14 +18,14 @@ export function ChatCapture(): ReactNode {
   });
   return (
     <>
-      <View className="flex-row gap-2">
+      <View className="flex-row flex-wrap gap-2">
         <Button
           variant="tinted"
           size="medium"
           icon="scan-outline"
           label={t('chat.scan')}
           isBusy={isScanning}
-          className="flex-1"
+          className="grow"
           onPress={scanScreenshot}
         />
         <Button
@@ -33,7 +33,7 @@ export function ChatCapture(): ReactNode {
           size="medium"
           icon="clipboard-outline"
           label={t('chat.paste')}
-          className="flex-1"
+          className="grow"
           onPress={pasteMessage}
         />
       </View>

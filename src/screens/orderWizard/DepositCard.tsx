@@ -3,10 +3,10 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { AmountRow } from '../../components/AmountRow';
+import { BalanceRow } from '../../components/BalanceRow';
 import { Card } from '../../components/Card';
 import { Chip, ChipScroller } from '../../components/Chip';
 import { MoneyField } from '../../components/MoneyField';
-import { SegmentedControl } from '../../components/SegmentedControl';
 import { SwitchRow } from '../../components/SwitchRow';
 import { formatDraftAmount } from '../../domain/orderDraft/draft';
 import { canEditDepositPayment, computeOtherPaidAmount } from '../../domain/orderDraft/fromOrder';
@@ -16,8 +16,8 @@ import {
   computeDraftTotals,
   listDepositShares,
 } from '../../domain/orderDraft/totals';
-import { PAYMENT_METHODS } from '../../domain/payment';
 import { useInputContext } from '../../hooks/useInputContext';
+import { PaymentMethodControl } from '../payments/PaymentMethodControl';
 import { DraftField } from './DraftField';
 import { useDraftForm, useMoneyFormat } from './DraftFormContext';
 
@@ -56,11 +56,7 @@ export function DepositCard(): ReactNode {
       )}
       {hasReceivedSwitch && draft.isDepositReceived && (
         <View className="px-4 pb-4">
-          <SegmentedControl
-            options={PAYMENT_METHODS.map((value) => ({
-              value,
-              label: t(`payments.method.${value}`),
-            }))}
+          <PaymentMethodControl
             value={draft.paymentMethod}
             onChange={(paymentMethod) => setFields({ paymentMethod })}
           />
@@ -70,12 +66,7 @@ export function DepositCard(): ReactNode {
         {otherPaidAmount !== 0 && (
           <AmountRow label={t('wizard.otherPayments')} amount={-otherPaidAmount} color="paid" />
         )}
-        <AmountRow
-          isEmphasized
-          label={t(dueAmount < 0 ? 'payments.overpaid' : 'payments.due')}
-          amount={Math.abs(dueAmount)}
-          color={dueAmount > 0 ? 'due' : 'paid'}
-        />
+        <BalanceRow dueAmount={dueAmount} />
       </View>
       {dueAmount > 0 && (
         <SwitchRow

@@ -6,6 +6,7 @@ import { TextButton } from '../../components/TextButton';
 import { MAX_FLOWERS_PER_LINE } from '../../domain/limits';
 import { parseDraftCount, type DraftLine } from '../../domain/orderDraft/draft';
 import { addFlower, removeFlower, updateFlower, updateLine } from '../../domain/orderDraft/lines';
+import { DescribedFlowerChips } from './DescribedFlowerChips';
 import { useDraftForm, type LineProps } from './DraftFormContext';
 import { FlowerRow } from './FlowerRow';
 import { FlowerSheet } from './FlowerSheet';
@@ -48,6 +49,14 @@ export function FlowerList({ line, lineIndex }: LineProps): ReactNode {
           onRemove={() => changeLine((current) => removeFlower(current, index))}
         />
       ))}
+      <DescribedFlowerChips
+        line={line}
+        onAdd={({ name, stems }) =>
+          changeLine((current) =>
+            updateFlower(addFlower(current, name), current.flowers.length, { stems }),
+          )
+        }
+      />
       <View className="flex-row flex-wrap items-center justify-between gap-x-3 border-t border-fill pt-1">
         {line.flowers.length < MAX_FLOWERS_PER_LINE ? (
           <TextButton icon="add" label={t('wizard.flowers.add')} onPress={() => openSheet(null)} />

@@ -7,7 +7,7 @@ import { Button } from '../../components/Button';
 import { ListRow, ROW_CLASS_NAME } from '../../components/ListRow';
 import { RowGroup } from '../../components/RowGroup';
 import { TextField } from '../../components/TextField';
-import { getFlowerKey } from '../../domain/flowers';
+import { formatFlowerName, getFlowerKey } from '../../domain/flowers';
 import { MAX_NAME_LENGTH } from '../../domain/limits';
 import { completeFlowerName } from '../../domain/orderDraft/pastProducts';
 import { normalizeText } from '../../domain/text';
@@ -35,6 +35,7 @@ export function FlowerSheet({
   onClose,
 }: FlowerSheetProps): ReactNode {
   const { t } = useTranslation();
+  const { language } = useFormatters();
   // Null until the user types.
   const [typedText, setTypedText] = useState<string | null>(null);
   const text = typedText ?? replacedName ?? '';
@@ -58,7 +59,9 @@ export function FlowerSheet({
           returnKeyType="done"
           value={text}
           onChangeText={setTypedText}
-          onSubmitEditing={() => typedName !== '' && onSelect(typedName)}
+          onSubmitEditing={() =>
+            typedName !== '' && onSelect(formatFlowerName(typedName, language))
+          }
         />
       }
       footer={

@@ -1,7 +1,5 @@
-import { useFocusEffect } from '@react-navigation/native';
-import { useCallback, useRef, useState } from 'react';
+import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { BackHandler, Platform } from 'react-native';
 
 import {
   WIZARD_STEPS,
@@ -12,6 +10,7 @@ import {
 import { removeBlankLines } from '../../domain/orderDraft/lines';
 import { createOrderInput, type OrderInput } from '../../domain/orderDraft/orderInput';
 import { validateDraft, type DraftError } from '../../domain/orderDraft/validation';
+import { useAndroidBack } from '../../hooks/useAndroidBack';
 import { useInputContext } from '../../hooks/useInputContext';
 import { useToast } from '../../hooks/useToast';
 import type { DraftForm } from './DraftFormContext';
@@ -44,14 +43,13 @@ export function useWizardFlow(
   const hasFailedRef = useRef(false);
   const errors = refusedPaths.length > 0 ? validateDraft(draft, context) : [];
 
-  const showStep = useCallback(
-    (step: WizardStep) => {
-      setFocusRequest(null);
-      updateDraft((current) => ({ ...current, step }));
-    },
-    [setFocusRequest, updateDraft],
-  );
-  useAndroidBack(WIZARD_STEPS[WIZARD_STEPS.indexOf(draft.step) - 1], showStep);
+  function showStep(step: WizardStep): void {
+    setFocusRequest(null);
+    updateDraft((current) => ({ ...current, step }));
+  }
+
+  const previousStep = WIZARD_STEPS[WIZARD_STEPS.indexOf(draft.step) - 1];
+  useAndroidBack(previousStep ? () => showStep(previousStep) : null);
 
   /** Returns the tidied draft if `steps` are valid, and otherwise null. */
   async function checkSteps(steps: readonly WizardStep[]): Promise<OrderDraft | null> {
@@ -99,21 +97,4 @@ export function useWizardFlow(
         if (hasFailedRef.current) toast.showMessage(t('common.saved'));
       }),
   };
-}
-
-/** Android's back button goes to `previousStep`, and leaves the wizard from the first step. */
-function useAndroidBack(
-  previousStep: WizardStep | undefined,
-  showStep: (step: WizardStep) => void,
-): void {
-  useFocusEffect(
-    useCallback(() => {
-      if (Platform.OS !== 'android' || !previousStep) return undefined;
-      const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
-        showStep(previousStep);
-        return true;
-      });
-      return () => subscription.remove();
-    }, [previousStep, showStep]),
-  );
 }

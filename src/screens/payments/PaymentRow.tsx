@@ -47,11 +47,11 @@ export function PaymentRow({
       className="min-h-11 flex-row items-center gap-2 active:opacity-60"
     >
       <View className="flex-1">
-        <Text className="text-sm text-ink-soft">
+        <Text maxFontSizeMultiplier={1.4} className="text-sm text-ink-soft">
           {t(`payments.kind.${payment.kind}`)}
           {isVoided ? ` · ${t('payments.voided')}` : ''}
         </Text>
-        <Text className="text-xs text-muted">
+        <Text maxFontSizeMultiplier={1.4} className="text-xs text-muted">
           {t(`payments.method.${payment.method}`)} · {formatRelativeDay(payment.paidAt, todayStart)}
         </Text>
       </View>

@@ -1,4 +1,4 @@
-import { useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Text, View } from 'react-native';
 
@@ -11,47 +11,33 @@ import { PricingRows } from '../../components/PricingRows';
 import { Section } from '../../components/Section';
 import { computeUnpaidDeposit } from '../../domain/invoice';
 import type { OrderDetail } from '../../domain/orderDetail';
-import { computeRefundableAmount, findLastPaymentMethod } from '../../domain/payment';
+import { computeRefundableAmount } from '../../domain/payment';
 import { useFormatters } from '../../hooks/useFormatters';
-import { useRecordPaymentMutation, useRecordRefundMutation } from '../../store/payments';
 import { PaymentRow } from './PaymentRow';
-import { PaymentSheet, type PaymentSheetRequest } from './PaymentSheet';
 
-export function PaymentSection({ detail }: { detail: OrderDetail }): ReactNode {
+interface PaymentSectionProps {
+  detail: OrderDetail;
+  onRecordPayment: () => void;
+  onRefund: () => void;
+}
+
+export function PaymentSection({
+  detail,
+  onRecordPayment,
+  onRefund,
+}: PaymentSectionProps): ReactNode {
   const { t } = useTranslation();
   const { formatMoney } = useFormatters();
-  const [recordPayment] = useRecordPaymentMutation();
-  const [recordRefund] = useRecordRefundMutation();
-  const [sheetRequest, setSheetRequest] = useState<PaymentSheetRequest | null>(null);
 
   const { order, payments, paidAmount, dueAmount } = detail;
   const isCancelled = detail.status === 'cancelled';
   const refundableAmount = computeRefundableAmount(detail);
   const unpaidDeposit = Math.min(computeUnpaidDeposit({ ...order, paidAmount }), dueAmount);
-  const defaultMethod = findLastPaymentMethod(payments);
-
-  function openPaymentSheet(): void {
-    setSheetRequest({
-      kind: 'payment',
-      expectedAmount: Math.max(0, dueAmount),
-      defaultMethod,
-      saveEntry: (entry) => recordPayment({ ...entry, orderId: order.id }).unwrap(),
-    });
-  }
-
-  function openRefundSheet(): void {
-    setSheetRequest({
-      kind: 'refund',
-      expectedAmount: refundableAmount,
-      defaultMethod,
-      saveEntry: (entry) => recordRefund({ ...entry, orderId: order.id }).unwrap(),
-    });
-  }
 
   return (
     <Section
       title={t('payments.section')}
-      action={isCancelled ? undefined : { label: t('payments.record'), onPress: openPaymentSheet }}
+      action={isCancelled ? undefined : { label: t('payments.record'), onPress: onRecordPayment }}
     >
       <Card className="gap-2">
         <PricingRows pricing={order.pricing} />
@@ -84,11 +70,10 @@ export function PaymentSection({ detail }: { detail: OrderDetail }): ReactNode {
             icon="arrow-undo-outline"
             variant="tinted"
             size="medium"
-            onPress={openRefundSheet}
+            onPress={onRefund}
           />
         )}
       </Card>
-      {sheetRequest && <PaymentSheet {...sheetRequest} onHidden={() => setSheetRequest(null)} />}
     </Section>
   );
 }

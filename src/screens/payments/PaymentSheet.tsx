@@ -9,12 +9,11 @@ import { DateTimeField } from '../../components/DateTimeField';
 import { Field } from '../../components/Field';
 import { FormField } from '../../components/FormField';
 import { MoneyField } from '../../components/MoneyField';
-import { SegmentedControl } from '../../components/SegmentedControl';
 import { getDayStart } from '../../domain/dates';
-import { PAYMENT_METHODS } from '../../domain/payment';
 import { useFormatters } from '../../hooks/useFormatters';
 import { useToast } from '../../hooks/useToast';
 import { useTodayStart } from '../../store/hooks';
+import { PaymentMethodControl } from './PaymentMethodControl';
 import { usePaymentForm, type PaymentFormOptions } from './usePaymentForm';
 
 export interface PaymentSheetRequest extends PaymentFormOptions {
@@ -77,14 +76,7 @@ export function PaymentSheet({
         name="method"
         render={({ field }) => (
           <Field label={t('payments.methodLabel')}>
-            <SegmentedControl
-              options={PAYMENT_METHODS.map((value) => ({
-                value,
-                label: t(`payments.method.${value}`),
-              }))}
-              value={field.value}
-              onChange={field.onChange}
-            />
+            <PaymentMethodControl value={field.value} onChange={field.onChange} />
           </Field>
         )}
       />

@@ -15,7 +15,8 @@ export function useCancelOrder({ order, paidAmount }: OrderDetail): () => Promis
   const toast = useToast();
   const [cancelOrder] = useCancelOrderMutation();
   const [cancelAndRefundOrder] = useCancelAndRefundOrderMutation();
-  const title = t('payments.cancelTitle', { number: formatOrderNumber(order) });
+  const number = formatOrderNumber(order);
+  const title = t('payments.cancelTitle', { number });
 
   async function askAboutUnpaidOrder(): Promise<'keep' | undefined> {
     const isConfirmed = await dialog.askConfirmation({
@@ -47,8 +48,10 @@ export function useCancelOrder({ order, paidAmount }: OrderDetail): () => Promis
 
   return async () => {
     const answer = await (paidAmount > 0 ? askAboutPaidOrder() : askAboutUnpaidOrder());
-    if (answer === 'keep') await toast.runOrShowError(() => cancelOrder(order.id).unwrap());
-    if (answer === 'refund')
-      await toast.runOrShowError(() => cancelAndRefundOrder(order.id).unwrap());
+    if (!answer) return;
+    const saveCancellation = answer === 'refund' ? cancelAndRefundOrder : cancelOrder;
+    if (await toast.runOrShowError(() => saveCancellation(order.id).unwrap())) {
+      toast.showMessage(t('payments.cancelled', { number }));
+    }
   };
 }

@@ -3,7 +3,8 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { Button } from '../../components/Button';
-import { IconButton } from '../../components/IconButton';
+import { TextButton } from '../../components/TextButton';
+import { getNextStatus } from '../../domain/status';
 import { useFormatters } from '../../hooks/useFormatters';
 import type { OrderSelection } from '../../hooks/useOrderSelection';
 import { useShop } from '../../hooks/useShop';
@@ -42,31 +43,44 @@ export function SelectionActions({ selection }: { selection: OrderSelection }): 
     if (await assignOrders(selectedOrders.map((order) => order.id))) selection.endSelection();
   }
 
+  /** Names the target status when all selected orders share it. */
+  function describeAdvance(): string {
+    const count = selectedOrders.length;
+    const [status, ...otherStatuses] = new Set(
+      selectedOrders.map((order) =>
+        formatters.formatStatus(getNextStatus(order.status) ?? order.status, order.fulfilment),
+      ),
+    );
+    if (!status) return t('peakDay.chooseOrders');
+    return otherStatuses.length === 0
+      ? t('peakDay.advanceTo', { count, status })
+      : t('peakDay.advance', { count });
+  }
+
   return (
-    <>
-      <View className="-mr-1 justify-center">
-        <IconButton
-          icon="person-add-outline"
-          variant="filled"
+    <View className="flex-1">
+      <View className="-mt-2.5 flex-row justify-around gap-3">
+        <TextButton
           label={t('staff.assign.action')}
+          icon="person-add-outline"
+          className="shrink"
           isDisabled={isEmpty}
           onPress={assignSelection}
         />
+        <TextButton
+          label={t('peakDay.run.share')}
+          icon="bicycle-outline"
+          className="shrink"
+          isDisabled={isEmpty}
+          onPress={() => toast.runOrShowError(shareDeliveryRun, t('common.shareFailed'))}
+        />
       </View>
       <Button
-        label={t('peakDay.run.share')}
-        variant="secondary"
-        className="flex-1"
-        isDisabled={isEmpty}
-        onPress={() => toast.runOrShowError(shareDeliveryRun, t('common.shareFailed'))}
-      />
-      <Button
-        label={t('peakDay.advance', { count: selectedOrders.length })}
+        label={describeAdvance()}
         variant="dark"
-        className="flex-1"
         isDisabled={isEmpty}
         onPress={advanceSelection}
       />
-    </>
+    </View>
   );
 }

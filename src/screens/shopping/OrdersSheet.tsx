@@ -15,20 +15,20 @@ import { useTodayStart } from '../../store/hooks';
 import { useGetShoppingOrdersInfiniteQuery } from '../../store/shopping';
 import { formatStems } from './shoppingText';
 
-export interface OrderSelection {
+export interface OrderGroup {
   title: string;
   orderIds: string[];
   stemsByOrderId?: Record<string, number>;
 }
 
 interface OrdersSheetProps {
-  selection: OrderSelection;
+  group: OrderGroup;
   isVisible: boolean;
   onClose: () => void;
 }
 
 /** The orders behind a row or the notice. A tap opens the order once the sheet has closed. */
-export function OrdersSheet({ selection, isVisible, onClose }: OrdersSheetProps): ReactNode {
+export function OrdersSheet({ group, isVisible, onClose }: OrdersSheetProps): ReactNode {
   const navigation = useNavigation();
   const pressedOrderIdRef = useRef<string | null>(null);
 
@@ -46,23 +46,23 @@ export function OrdersSheet({ selection, isVisible, onClose }: OrdersSheetProps)
   return (
     <BottomSheet
       isVisible={isVisible}
-      title={selection.title}
+      title={group.title}
       onClose={onClose}
       onHidden={openPressedOrder}
     >
-      <OrderRows selection={selection} onPress={closeForOrder} />
+      <OrderRows group={group} onPress={closeForOrder} />
     </BottomSheet>
   );
 }
 
 interface OrderRowsProps {
-  selection: OrderSelection;
+  group: OrderGroup;
   onPress: (orderId: string) => void;
 }
 
-function OrderRows({ selection, onPress }: OrderRowsProps): ReactNode {
+function OrderRows({ group, onPress }: OrderRowsProps): ReactNode {
   const { t } = useTranslation();
-  const query = useGetShoppingOrdersInfiniteQuery({ orderIds: selection.orderIds });
+  const query = useGetShoppingOrdersInfiniteQuery({ orderIds: group.orderIds });
   return (
     <QueryBoundary query={query}>
       {({ pages }) => (
@@ -72,12 +72,12 @@ function OrderRows({ selection, onPress }: OrderRowsProps): ReactNode {
               <OrderRow
                 key={order.id}
                 order={order}
-                stems={selection.stemsByOrderId?.[order.id]}
+                stems={group.stemsByOrderId?.[order.id]}
                 onPress={() => onPress(order.id)}
               />
             ))}
           </RowGroup>
-          {pages.flat().length < selection.orderIds.length && query.hasNextPage && (
+          {pages.flat().length < group.orderIds.length && query.hasNextPage && (
             <TextButton label={t('common.showMore')} onPress={query.fetchNextPage} />
           )}
         </>

@@ -22,7 +22,7 @@ import { useToast } from '../../hooks/useToast';
 import { useServices } from '../../services/useServices';
 import { useTodayStart } from '../../store/hooks';
 import { useGetShoppingListQuery } from '../../store/shopping';
-import { OrdersSheet, type OrderSelection } from './OrdersSheet';
+import { OrdersSheet, type OrderGroup } from './OrdersSheet';
 import { ShoppingRows } from './ShoppingRows';
 import { createShareText, formatDayRange, formatRowTitle, formatStems } from './shoppingText';
 
@@ -92,13 +92,13 @@ function ListContent({ list, shoppingWindow }: ListContentProps): ReactNode {
   const { t } = useTranslation();
   const { language } = useFormatters();
   const navigation = useNavigation();
-  // The selection outlives the sheet's visibility, so its content stays during the closing animation.
-  const [selection, setSelection] = useState<OrderSelection>({ title: '', orderIds: [] });
+  // The group outlives the sheet's visibility, so its content stays during the closing animation.
+  const [group, setGroup] = useState<OrderGroup>({ title: '', orderIds: [] });
   const [isSheetVisible, setIsSheetVisible] = useState(false);
   const { flowerlessOrderIds } = list;
 
-  function showOrders(newSelection: OrderSelection): void {
-    setSelection(newSelection);
+  function showOrders(newGroup: OrderGroup): void {
+    setGroup(newGroup);
     setIsSheetVisible(true);
   }
 
@@ -137,7 +137,7 @@ function ListContent({ list, shoppingWindow }: ListContentProps): ReactNode {
         />
       )}
       <OrdersSheet
-        selection={selection}
+        group={group}
         isVisible={isSheetVisible}
         onClose={() => setIsSheetVisible(false)}
       />

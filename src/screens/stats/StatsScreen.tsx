@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import type { TFunction } from 'i18next';
-import { useState, type ReactNode } from 'react';
+import { memo, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Text, View } from 'react-native';
 
@@ -72,7 +72,7 @@ export function StatsScreen(): ReactNode {
   );
 }
 
-function StatsContent({ stats }: { stats: Stats }): ReactNode {
+const StatsContent = memo(function StatsContent({ stats }: { stats: Stats }): ReactNode {
   const { t } = useTranslation();
   const formatters = useFormatters();
   const { period, totals, previousTotals } = stats;
@@ -93,7 +93,7 @@ function StatsContent({ stats }: { stats: Stats }): ReactNode {
       <StatsCharts key={`${period.unit}:${period.start}`} stats={stats} />
     </View>
   );
-}
+});
 
 function formatSubtitle(stats: Stats, t: TFunction): string {
   const percent = computeReturningPercent(stats);

@@ -97,14 +97,13 @@ function TotalCard({ total, isWide }: { total: Total; isWide: boolean }): ReactN
   const comparison = percent
     ? t(percent > 0 ? 'stats.increase' : 'stats.decrease', { percent: Math.abs(percent), previous })
     : t('stats.previousValue', { previous });
-  const figure = (
-    <View className={isWide ? 'flex-1' : ''}>
-      <Text maxFontSizeMultiplier={MAX_FONT_SCALE} className="text-lg font-bold text-ink">
-        {valueText}
-      </Text>
-      <Text className="text-sm text-muted">{total.label}</Text>
-    </View>
+  const valueLine = (
+    <Text maxFontSizeMultiplier={MAX_FONT_SCALE} className="text-lg font-bold text-ink">
+      {valueText}
+    </Text>
   );
+  const label = <Text className="shrink text-sm text-muted">{total.label}</Text>;
+  const badge = <IconBadge icon={total.icon} tone={total.tone} />;
   return (
     <Card isPadded={false} className="grow">
       <View
@@ -113,12 +112,29 @@ function TotalCard({ total, isWide }: { total: Total; isWide: boolean }): ReactN
         aria-label={`${total.label} ${valueText}. ${comparison}`}
         className="gap-2 p-3"
       >
-        <View className="flex-row items-center justify-between gap-3">
-          <IconBadge icon={total.icon} tone={total.tone} />
-          {isWide && figure}
-          <ChangeLabel total={total} />
-        </View>
-        {!isWide && figure}
+        {isWide ? (
+          <View className="flex-row items-center gap-3">
+            {badge}
+            <View className="flex-1">
+              {valueLine}
+              <View className="flex-row items-center justify-between gap-3">
+                {label}
+                <ChangeLabel total={total} />
+              </View>
+            </View>
+          </View>
+        ) : (
+          <>
+            <View className="flex-row items-center justify-between gap-3">
+              {badge}
+              <ChangeLabel total={total} />
+            </View>
+            <View>
+              {valueLine}
+              {label}
+            </View>
+          </>
+        )}
       </View>
     </Card>
   );

@@ -29,7 +29,11 @@ export function TodayScreen(): ReactNode {
   const shop = useShop();
   const dayStart = useTodayStart();
   const [filter, setFilter] = useState(DEFAULT_TODAY_FILTER);
-  const todayQuery = useGetTodayQuery({ ...filter, dayStart });
+  // Leaves out `isFetching`, which would render the list again before each refetch.
+  const todayQuery = useGetTodayQuery(
+    { ...filter, dayStart },
+    { selectFromResult: ({ data, isError }) => ({ data, isError }) },
+  );
 
   const { overdueOrders = [], dayOrders = [] } = todayQuery.data ?? {};
   const selection = useOrderSelection([...overdueOrders, ...dayOrders]);
