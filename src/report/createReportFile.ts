@@ -5,6 +5,7 @@ import type { Database } from '../db/database';
 import { queryReportRows } from '../db/report';
 import { queryShop } from '../db/shop';
 import { queryPeriodTotals } from '../db/stats';
+import type { ProgressListener } from '../domain/backup';
 import { DAY_MS } from '../domain/dates';
 import type { Period } from '../domain/period';
 import type { ReportRows } from '../domain/report';
@@ -17,9 +18,6 @@ interface ReportFile {
   name: string;
   bytes: Uint8Array;
 }
-
-/** `fraction` runs from 0 to 1. The export waits for a returned promise. */
-type ProgressListener = (fraction: number) => void | Promise<void>;
 
 /** Each page is one database read, so the screens' queries can run between pages. */
 const PAGE_DURATION_MS = 7 * DAY_MS;

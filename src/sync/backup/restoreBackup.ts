@@ -1,8 +1,7 @@
-import { applyChanges } from '../../db/applyChanges';
 import { repairCustomerReferences } from '../../db/customerRepair';
-import type { Transaction } from '../../db/database';
+import type { Reader, Transaction } from '../../db/database';
 import { readSetting, writeSetting } from '../../db/deviceSettings';
-import { adoptShop, queryShopRelation } from '../../db/incomingShop';
+import { adoptShop, applyIncomingRecords, queryShopRelation } from '../../db/incomingShop';
 import { markPending } from '../../db/pendingChanges';
 import { findEntity } from '../../db/records';
 import {
@@ -10,9 +9,11 @@ import {
   type BackupPreview,
   type ProgressListener,
 } from '../../domain/backup';
+import type { ShopRelation } from '../../domain/incomingShop';
 import { PhotoError, type PhotoStorage } from '../../services/photoStorage';
 import type { SyncContext } from '../syncContext';
 import { openBackupArchive, visitBackupArchive } from './backupArchive';
+import type { Manifest } from './backupFormat';
 
 export interface InspectOptions {
   uri: string;
@@ -37,7 +38,7 @@ export async function inspectBackup(
     createdAt,
     shopName: String(shop.fields.name),
     currency: String(shop.fields.currency),
-    shopRelation: await database.read((reader) => queryShopRelation(reader, shop)),
+    shopRelation: await database.read((reader) => queryBackupRelation(reader, archive.manifest)),
   };
 }
 
@@ -55,7 +56,10 @@ export async function restoreBackup(
   const addedPhotoIds: string[] = [];
 
   async function mergeArchive(transaction: Transaction): Promise<number> {
-    const relation = await queryShopRelation(transaction, shop);
+    const relation = await queryBackupRelation(transaction, archive.manifest);
+    if (relation === 'other_currency') {
+      throw new Error(`The currency of shop ${shop.id} differs from that of stored orders.`);
+    }
     if (relation === 'other_shop' && !isCombiningConfirmed) {
       throw new Error(`Shop ${shop.id} is another shop, and isCombiningConfirmed is false.`);
     }
@@ -65,7 +69,7 @@ export async function restoreBackup(
     await visitBackupArchive(archive, {
       onProgress,
       async visitRecords(records) {
-        changedCount += await applyChanges(transaction, records, 'backup');
+        changedCount += await applyIncomingRecords(transaction, shop, records, 'backup');
       },
       async visitPhoto(photoId, bytes) {
         const isAdded = await restorePhoto(transaction, photoStorage, photoId, bytes);
@@ -73,7 +77,7 @@ export async function restoreBackup(
       },
     });
     await repairCustomerReferences(transaction);
-    await noteBackupTime(transaction, createdAt);
+    await recordBackupTime(transaction, createdAt);
     return changedCount + addedPhotoIds.length;
   }
 
@@ -83,6 +87,11 @@ export async function restoreBackup(
     for (const photoId of addedPhotoIds) await photoStorage.deletePhoto(photoId);
     throw error;
   }
+}
+
+function queryBackupRelation(reader: Reader, { shop, counts }: Manifest): Promise<ShopRelation> {
+  const hasIncomingAmounts = counts.orderCount + counts.paymentCount > 0;
+  return queryShopRelation(reader, shop, { hasIncomingAmounts });
 }
 
 /** Returns false for a photo that is stored already, deleted, purged or not an image. */
@@ -106,7 +115,7 @@ async function restorePhoto(
   return true;
 }
 
-async function noteBackupTime(transaction: Transaction, createdAt: number): Promise<void> {
+async function recordBackupTime(transaction: Transaction, createdAt: number): Promise<void> {
   const lastBackupAt = await readSetting(transaction, LAST_BACKUP_SETTING);
   if (lastBackupAt === null) await writeSetting(transaction, LAST_BACKUP_SETTING, createdAt);
 }

@@ -1,10 +1,10 @@
-import { applyChanges } from '../../db/applyChanges';
 import { mergeDuplicateCustomers, repairCustomerReferences } from '../../db/customerRepair';
 import type { Transaction } from '../../db/database';
-import { queryShopRelation } from '../../db/incomingShop';
+import { applyIncomingRecords, queryShopRelation } from '../../db/incomingShop';
 import { insertSyncPath } from '../../db/syncFiles';
 import { assertSyncEnabled } from '../../db/syncStatus';
 import type { CloudShop } from '../../domain/cloudSync';
+import { isTombstoneRecord } from '../../domain/tombstone';
 import type { AdvanceProgress } from '../progress';
 import type { SyncContext } from '../syncContext';
 import { readSyncFile, sortForImport, type ListedFile, type ReadFailure } from './cloudFiles';
@@ -42,16 +42,20 @@ export async function importFiles(
   return result;
 }
 
-/** Returns the file's shop, and writes nothing, when it is not one of this device's shops. */
+/** Returns the file's shop, and writes nothing, when it is another shop or currency. */
 async function importFile(
   transaction: Transaction,
   { path, deviceId }: ListedFile,
   { shop, numberSuffix, records }: SyncFile,
 ): Promise<CloudShop | null> {
   await assertSyncEnabled(transaction);
-  const relation = await queryShopRelation(transaction, shop);
+  const hasIncomingAmounts = records.some(
+    (record) =>
+      record.type === 'payment' || (record.type === 'order' && !isTombstoneRecord(record)),
+  );
+  const relation = await queryShopRelation(transaction, shop, { hasIncomingAmounts });
   if (relation !== 'same_shop') return { record: shop, relation };
-  await applyChanges(transaction, records, 'icloud');
+  await applyIncomingRecords(transaction, shop, records, 'icloud');
   await recordSuffixClaim(transaction, { deviceId, suffix: numberSuffix });
   await insertSyncPath(transaction, path);
   return null;
