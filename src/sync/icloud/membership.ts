@@ -54,14 +54,15 @@ export async function discoverShop(context: SyncContext): Promise<DiscoveredShop
   return { record, relation, claims };
 }
 
-/** Gives up at a file that does not download, since the others would time out too. */
+/** Waits for one download at most, and after that takes only a file that is already here. */
 async function readFirstIntactFile(
   cloudStorage: CloudStorage,
   files: readonly ListedFile[],
 ): Promise<SyncFile | null> {
+  let timeoutMs = DISCOVERY_TIMEOUT_MS;
   for (const { path } of files) {
-    const content = await readSyncFile(cloudStorage, path, DISCOVERY_TIMEOUT_MS);
-    if (content === 'downloading') break;
+    const content = await readSyncFile(cloudStorage, path, timeoutMs);
+    if (content === 'downloading') timeoutMs = 0;
     if (typeof content !== 'string') return content;
   }
   return null;
