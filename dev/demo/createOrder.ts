@@ -1,6 +1,7 @@
 import { HOUR_MS } from '../../src/domain/dates';
 import type { Language } from '../../src/domain/language';
 import { computeTotal, type Order, type Pricing } from '../../src/domain/order';
+import { createTimeOrderedUuid } from '../../src/domain/recordId';
 import type { OrderPlan } from './orderPlan';
 import { getStatusTime } from './orderTimeline';
 import { createOrderLine, PRODUCTS, type Product } from './products';
@@ -34,7 +35,7 @@ export function createOrder(
   const endedAt = plan.createdAt + HOUR_MS;
 
   return {
-    id: random.nextUuid(),
+    id: createTimeOrderedUuid(plan.createdAt, random.nextUuid()),
     number,
     numberSuffix: '',
     customerId,

@@ -1,5 +1,6 @@
 import { DAY_MS } from '../../src/domain/dates';
 import type { Language } from '../../src/domain/language';
+import { createTimeOrderedUuid } from '../../src/domain/recordId';
 import type { FieldsOf, LocalChange } from '../../src/domain/records';
 import { DEFAULT_CURRENCY, DEFAULT_REMINDER_LEAD_MINUTES } from '../../src/domain/shop';
 import { createOrder } from './createOrder';
@@ -32,7 +33,7 @@ export function* generateShop(
   let batch = [createShopChange(random, (sortedPlans[0]?.createdAt ?? now) - DAY_MS)];
 
   function addCustomer(profile: CustomerProfile, createdAt: number): string {
-    const id = random.nextUuid();
+    const id = createTimeOrderedUuid(createdAt, random.nextUuid());
     const fields: FieldsOf<'customer'> = {
       ...profile,
       createdAt,
@@ -83,5 +84,5 @@ function createShopChange(random: Random, createdAt: number): LocalChange {
     reminderLeadMin: DEFAULT_REMINDER_LEAD_MINUTES,
     createdAt,
   };
-  return { type: 'shop', id: random.nextUuid(), fields };
+  return { type: 'shop', id: createTimeOrderedUuid(createdAt, random.nextUuid()), fields };
 }

@@ -2,6 +2,7 @@ import type { Activity } from '../../src/domain/activity';
 import { HOUR_MS, MINUTE_MS } from '../../src/domain/dates';
 import { computeTotal, type Order } from '../../src/domain/order';
 import type { PaymentKind, PaymentMethod } from '../../src/domain/payment';
+import { createTimeOrderedUuid } from '../../src/domain/recordId';
 import type { FieldsOf, LocalChange } from '../../src/domain/records';
 import { PROGRESS_STATUSES, type ProgressStatus } from '../../src/domain/status';
 import type { OrderPlan } from './orderPlan';
@@ -43,7 +44,11 @@ export function createTimelineChanges(
       activity,
       at,
     };
-    changes.push({ type: 'activityEvent', id: random.nextUuid(), fields });
+    changes.push({
+      type: 'activityEvent',
+      id: createTimeOrderedUuid(at, random.nextUuid()),
+      fields,
+    });
   }
 
   function addPayment(
@@ -53,7 +58,7 @@ export function createTimelineChanges(
     method: PaymentMethod,
   ): void {
     const fields: FieldsOf<'payment'> = { orderId, amount, kind, method, paidAt, voidedAt: null };
-    changes.push({ type: 'payment', id: random.nextUuid(), fields });
+    changes.push({ type: 'payment', id: createTimeOrderedUuid(paidAt, random.nextUuid()), fields });
     const action = kind === 'refund' ? 'refund_recorded' : 'payment_recorded';
     addEvent(paidAt, { action, amount: Math.abs(amount), method });
     paidAmount += amount;

@@ -8,7 +8,7 @@ export interface Clock {
 }
 
 export interface IdGenerator {
-  /** Returns a random UUID. */
+  /** Returns a new UUID. */
   createId(): string;
 }
 

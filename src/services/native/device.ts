@@ -5,6 +5,7 @@ import { getLocales } from 'expo-localization';
 import { hide } from 'expo-splash-screen';
 import { AppState as NativeAppState, Linking, type AppStateStatus } from 'react-native';
 
+import { createTimeOrderedUuid } from '../../domain/recordId';
 import type {
   AppState,
   AppStateMonitor,
@@ -16,7 +17,9 @@ import type {
   SplashScreen,
 } from '../device';
 
-export const idGenerator: IdGenerator = { createId: randomUUID };
+export const idGenerator: IdGenerator = {
+  createId: () => createTimeOrderedUuid(Date.now(), randomUUID()),
+};
 
 export const splashScreen: SplashScreen = { hide };
 
