@@ -4,7 +4,7 @@ import type { Reader, Transaction } from './database';
 import { JSON_LIST, queryOneRow } from './sql';
 import { RECORD_TYPES, TABLES } from './tables';
 
-export type Transport = 'icloud' | 'staff';
+type Transport = 'icloud' | 'staff';
 export type ChangeSource = 'local' | 'backup' | Transport;
 
 export interface PendingChange {

@@ -62,7 +62,7 @@ export interface SyncStatus extends Omit<SyncReport, 'outcome'> {
   hasCloudCopy: boolean;
 }
 
-export interface SyncFacts {
+interface SyncFacts {
   isEnabled: boolean;
   hasPro: boolean;
   pendingCount: number;

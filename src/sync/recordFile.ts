@@ -14,7 +14,7 @@ export const recordFileSchema = z.object({
   records: z.array(recordSchema).max(MAX_RECORDS_PER_FILE),
 });
 
-export type DecodeResult<Content> = { content: Content } | { error: 'corrupt' | 'newer_format' };
+type DecodeResult<Content> = { content: Content } | { error: 'corrupt' | 'newer_format' };
 
 export function encodeFile(content: object): Uint8Array {
   return strToU8(JSON.stringify({ formatVersion: FORMAT_VERSION, ...content }));

@@ -3,7 +3,7 @@ import { z } from 'zod';
 import type { Activity } from '../domain/activity';
 import { computeTotal, FULFILMENTS } from '../domain/order';
 import { PAYMENT_METHODS, type PaymentKind } from '../domain/payment';
-import { PHOTO_KINDS } from '../domain/photo';
+import { PHOTO_ID_PATTERN, PHOTO_KINDS } from '../domain/photo';
 import type { FieldsOf, RecordType, VersionedRecord } from '../domain/records';
 import { PROGRESS_STATUSES } from '../domain/status';
 import { isTombstoneRecord } from '../domain/tombstone';
@@ -148,9 +148,6 @@ const FIELD_SCHEMAS: Record<RecordType, z.ZodType> = {
 
 const tombstoneFields = z.strictObject({ number: integer, deletedAt: time });
 
-/** A photo's id becomes a file name. */
-const photoId = z.string().regex(/^[\w-]{1,64}$/);
-
 /** `fields` passes through unchanged, which keeps the fields of a later release. */
 export const recordSchema: z.ZodType<VersionedRecord> = z
   .object({
@@ -186,7 +183,7 @@ function isValidVersion(version: number | undefined): boolean {
 }
 
 function hasValidFields(record: VersionedRecord): boolean {
-  if (record.type === 'photo' && !photoId.safeParse(record.id).success) return false;
+  if (record.type === 'photo' && !PHOTO_ID_PATTERN.test(record.id)) return false;
   const schema = isTombstoneRecord(record) ? tombstoneFields : FIELD_SCHEMAS[record.type];
   return schema.safeParse(record.fields).success;
 }

@@ -15,7 +15,7 @@ import {
 } from './backupFormat';
 import { readZipDirectory, readZipEntry, type ZipEntry } from './zipReader';
 
-export interface BackupArchive {
+interface BackupArchive {
   document: DocumentReader;
   manifest: Manifest;
   recordEntries: ZipEntry[];

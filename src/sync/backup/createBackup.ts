@@ -26,7 +26,7 @@ export interface BackupOptions {
   onProgress?: ProgressListener;
 }
 
-export interface BackupFile {
+interface BackupFile {
   uri: string;
   name: string;
 }

@@ -15,12 +15,12 @@ import type { SyncContext } from '../syncContext';
 import { openBackupArchive, visitBackupArchive } from './backupArchive';
 import type { Manifest } from './backupFormat';
 
-export interface InspectOptions {
+interface InspectOptions {
   uri: string;
   onProgress?: ProgressListener;
 }
 
-export interface RestoreOptions extends InspectOptions {
+interface RestoreOptions extends InspectOptions {
   /** The owner has agreed to combine another shop's backup with this device's shop. */
   isCombiningConfirmed?: boolean;
 }

@@ -91,14 +91,22 @@ test('changes made while sync was off are sent when it is on again', async () =>
   expect(await queryColumn(second.database, ORDER_IDS)).toEqual(['order-1', 'order-2']);
 });
 
-test('removing the iCloud copy empties iCloud and keeps the local book', async () => {
+test('removing the iCloud copy empties iCloud', async () => {
+  const [first] = await openSyncedPair();
+
+  await removeCloudCopy(first);
+  await runSync(first);
+
+  expect(first.services.cloudStorage.files.size).toBe(0);
+});
+
+test('removing the iCloud copy keeps the local book', async () => {
   const [first] = await openSyncedPair();
   const records = await readAllRecords(first.database);
 
   await removeCloudCopy(first);
   await runSync(first);
 
-  expect(first.services.cloudStorage.files.size).toBe(0);
   expect(await readAllRecords(first.database)).toEqual(records);
 });
 
