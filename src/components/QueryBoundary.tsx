@@ -7,11 +7,17 @@ import { EmptyState } from './EmptyState';
 
 interface QueryBoundaryProps<Data> {
   query: { data?: Data; isError: boolean; refetch: () => unknown };
+  /** False inside a parent that has its own padding. */
+  isPadded?: boolean;
   children: (data: Data) => ReactNode;
 }
 
 /** Shows a skeleton until `query` has data, and an error with a retry when it fails. */
-export function QueryBoundary<Data>({ query, children }: QueryBoundaryProps<Data>): ReactNode {
+export function QueryBoundary<Data>({
+  query,
+  isPadded,
+  children,
+}: QueryBoundaryProps<Data>): ReactNode {
   const { t } = useTranslation();
   if (query.isError) {
     return (
@@ -24,13 +30,18 @@ export function QueryBoundary<Data>({ query, children }: QueryBoundaryProps<Data
       />
     );
   }
-  return query.data === undefined ? <Skeleton /> : children(query.data);
+  return query.data === undefined ? <Skeleton isPadded={isPadded} /> : children(query.data);
 }
 
-export function Skeleton(): ReactNode {
+export function Skeleton({ isPadded = true }: { isPadded?: boolean }): ReactNode {
   const { t } = useTranslation();
   return (
-    <View accessible role="progressbar" aria-label={t('common.loading')} className="gap-3 p-4">
+    <View
+      accessible
+      role="progressbar"
+      aria-label={t('common.loading')}
+      className={isPadded ? 'gap-3 p-4' : 'gap-3'}
+    >
       {[0, 1, 2].map((index) => (
         <Card key={index} className="flex-row items-center gap-3">
           <View className="h-14 w-14 rounded-xl bg-fill" />

@@ -102,6 +102,21 @@ test('a tap on a calendar day lists its orders', async () => {
   expect(await findControl('Move order #1 to In progress')).toBeOnTheScreen();
 });
 
+test('the calendar shows its counts after a failed read is retried', async () => {
+  const { services } = await launchShop({});
+  await findControl('New: 1');
+  services.sqlDriver.onStatement = () => {
+    throw new Error('I/O error');
+  };
+  await tapControl('Calendar');
+  await screen.findByText('This didn’t load');
+  services.sqlDriver.onStatement = () => undefined;
+
+  await tapControl('Try again');
+
+  expect(await screen.findByText('1 order in October')).toBeOnTheScreen();
+});
+
 test('Upcoming groups future orders by day', async () => {
   await launchShop({ dueAt: TEST_TIME + 30 * DAY_MS });
   await tapControl('Calendar');

@@ -1,4 +1,5 @@
 import type { Scene } from '../scene';
+import { waitUntilToastIsGone } from '../waitUntilToastIsGone';
 
 const LARGEST_DEBTOR = `customers ORDER BY (
   SELECT count(*) FROM orders WHERE customer_id = customers.id AND total > paid_amount) DESC`;
@@ -8,12 +9,17 @@ export const scenes: Scene[] = [
     shop: 'normalDay',
     async run({ t, page, captureScreen, findId, openScreen, tapControl, waitForText }) {
       await openScreen('Debts');
+      await waitForText(t('invoice.debts.total'));
       await captureScreen('list');
       await openScreen('Statement', { customerId: await findId(LARGEST_DEBTOR) });
       await captureScreen('statement');
       await tapControl(t('payments.record'));
       await captureScreen('settle');
       await tapControl(t('payments.save'));
+      await waitUntilToastIsGone(
+        { page },
+        new RegExp(`^${t('payments.recorded', { amount: '' })}\\d`),
+      );
       await waitForText(t('invoice.statement.settledTitle'));
       await captureScreen('settled');
 

@@ -1,4 +1,5 @@
 import type { Scene } from '../scene';
+import { waitUntilToastIsGone } from '../waitUntilToastIsGone';
 
 const DEMO_ORDER = `orders WHERE status = 'in_progress'
   AND customer_id = (SELECT id FROM customers WHERE phone = '0901234567') ORDER BY due_at`;
@@ -6,7 +7,7 @@ const DEMO_ORDER = `orders WHERE status = 'in_progress'
 export const scenes: Scene[] = [
   {
     shop: 'normalDay',
-    async run({ t, captureScreen, findId, openScreen, scrollToText, tapControl, typeText }) {
+    async run({ t, page, captureScreen, findId, openScreen, scrollToText, tapControl, typeText }) {
       const orderId = await findId(DEMO_ORDER);
       await openScreen('OrderDetail', { orderId });
       await captureScreen('top');
@@ -30,6 +31,11 @@ export const scenes: Scene[] = [
       await tapControl(t('payments.save'));
       await captureScreen('overpayment');
       await tapControl(t('payments.saveOverpayment'));
+      await waitUntilToastIsGone(
+        { page },
+        new RegExp(`^${t('payments.recorded', { amount: '' })}\\d`),
+      );
+      await scrollToText(t('payments.record'));
       await captureScreen('overpaid');
 
       await openScreen('OrderDetail', {

@@ -3,7 +3,7 @@ import type { Scene } from '../scene';
 export const scenes: Scene[] = [
   {
     shop: 'normalDay',
-    async run({ t, page, captureScreen, findId, openScreen, tapControl, typeText }) {
+    async run({ t, page, captureScreen, findId, openScreen, tapControl, typeText, waitForText }) {
       await tapControl(t('tabs.calendar'));
       await captureScreen('calendar');
       await tapControl(t('calendar.upcoming'));
@@ -13,6 +13,7 @@ export const scenes: Scene[] = [
       await typeText(t('search.placeholder'), 'thu ha');
       await captureScreen('search');
       await typeText(t('search.placeholder'), 'xyz');
+      await waitForText(t('search.noMatchTitle'));
       await captureScreen('search-empty');
 
       const orderId = await findId(

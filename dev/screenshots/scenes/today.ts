@@ -8,6 +8,7 @@ export const scenes: Scene[] = [
       await tapControl(t('status.advanceOrder', { number: '', status: '' }).split('#')[0] ?? '');
       await waitForText(t('common.undo'));
       await captureScreen('undo');
+      await page.getByText(t('common.undo')).waitFor({ state: 'detached' });
       await tapControl(`${t('status.name.new')}:`);
       await captureScreen('filtered');
 

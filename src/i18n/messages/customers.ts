@@ -49,7 +49,7 @@ export const customers = defineMessages({
   vi: {
     title: 'Khách hàng',
     count_other: '{{total}} khách',
-    search: 'Tìm theo tên hoặc số điện thoại',
+    search: 'Tìm tên hoặc số điện thoại',
     emptyTitle: 'Chưa có khách nào',
     emptyMessage: 'Khách đặt hoa ở tiệm sẽ được lưu tại đây.',
     noMatchTitle: 'Không tìm thấy khách',

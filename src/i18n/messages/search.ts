@@ -3,7 +3,7 @@ import { defineMessages } from '../defineMessages';
 export const search = defineMessages({
   en: {
     title: 'Search orders',
-    placeholder: 'Name, phone, number, product, address',
+    placeholder: 'Name, phone, product…',
     unpaid: 'Unpaid',
     noMatchTitle: 'No order matches',
     noMatchMessage: 'Try fewer words, the last digits of a phone, or another filter.',
@@ -21,7 +21,7 @@ export const search = defineMessages({
   },
   vi: {
     title: 'Tìm đơn',
-    placeholder: 'Tên, điện thoại, số đơn, hoa, địa chỉ',
+    placeholder: 'Tên, điện thoại, số đơn…',
     unpaid: 'Chưa thu đủ',
     noMatchTitle: 'Không thấy đơn nào',
     noMatchMessage: 'Thử gõ ít chữ hơn, gõ vài số cuối điện thoại hoặc đổi bộ lọc.',

@@ -50,10 +50,13 @@ export function CalendarScreen(): ReactNode {
   const header = (
     <TabHeader
       title={t('calendar.title')}
-      subtitle={t('calendar.monthCount', {
-        count: monthCount,
-        month: formatPattern(dayStart, 'MMMM'),
-      })}
+      subtitle={
+        countsQuery.data &&
+        t('calendar.monthCount', {
+          count: monthCount,
+          month: formatPattern(dayStart, 'MMMM'),
+        })
+      }
       actions={
         <>
           {dayStart !== todayStart && (
@@ -76,8 +79,13 @@ export function CalendarScreen(): ReactNode {
     </TabHeader>
   );
 
+  const monthQuery = {
+    data: countsQuery.data && ordersQuery.data,
+    isError: countsQuery.isError || ordersQuery.isError,
+    refetch: () => Promise.all([countsQuery.refetch(), ordersQuery.refetch()]),
+  };
   const monthView = (
-    <QueryBoundary query={ordersQuery}>
+    <QueryBoundary query={monthQuery}>
       {(orders) => (
         <OrderList
           header={

@@ -69,7 +69,7 @@ export function MonthGrid({ selectedDay, counts, onSelectDay }: MonthGridProps):
       ))}
       {dayNotes.length > 0 && (
         <Text className="mx-2 mt-1 border-t border-fill pt-2 text-center text-sm text-ink-soft">
-          {dayNotes.join(' · ')}
+          {dayNotes.join('\n')}
         </Text>
       )}
     </Card>

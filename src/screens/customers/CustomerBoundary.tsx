@@ -25,7 +25,7 @@ export function CustomerBoundary({
   const query = useGetCustomerDetailQuery(customerId);
   if (query.data && !query.isError) return children(query.data);
   return (
-    <Screen header={<StackHeader title={title} />}>
+    <Screen layout="fill" header={<StackHeader title={title} />}>
       <QueryBoundary query={query}>
         {() => (
           <EmptyState

@@ -14,6 +14,8 @@ import { DebtRow } from './DebtRow';
 
 export function DebtsScreen({ navigation }: ScreenProps<'Debts'>): ReactNode {
   const { t } = useTranslation();
+  // Read with the list, so that the header does not appear later and push the rows down.
+  const { data: totals } = useGetUnpaidTotalsQuery();
   const debtsQuery = useGetDebtsInfiniteQuery({});
   return (
     <Screen layout="fill" header={<StackHeader title={t('invoice.debts.title')} />}>
@@ -36,7 +38,8 @@ export function DebtsScreen({ navigation }: ScreenProps<'Debts'>): ReactNode {
                   onPress={() => navigation.navigate('Statement', { customerId: item.customerId })}
                 />
               )}
-              ListHeaderComponent={DebtTotal}
+              ListHeaderComponent={totals && <DebtTotal {...totals} />}
+              maintainVisibleContentPosition={{ disabled: true }}
               onEndReached={debtsQuery.fetchNextPage}
               contentContainerStyle={{ padding: 16 }}
             />
@@ -47,18 +50,16 @@ export function DebtsScreen({ navigation }: ScreenProps<'Debts'>): ReactNode {
   );
 }
 
-function DebtTotal(): ReactNode {
+function DebtTotal({ orderCount, amount }: { orderCount: number; amount: number }): ReactNode {
   const { t } = useTranslation();
   const { formatMoney } = useFormatters();
-  const { data: totals } = useGetUnpaidTotalsQuery();
-  if (!totals) return null;
   return (
     <View className="mb-4 rounded-2xl bg-accent p-4">
       <Text className="text-xs font-medium text-surface">
-        {t('invoice.debts.total')} · {t('common.orderCount', { count: totals.orderCount })}
+        {t('invoice.debts.total')} · {t('common.orderCount', { count: orderCount })}
       </Text>
       <Text maxFontSizeMultiplier={1.2} className="text-3xl font-bold text-surface">
-        {formatMoney(totals.amount)}
+        {formatMoney(amount)}
       </Text>
     </View>
   );

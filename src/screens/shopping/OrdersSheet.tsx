@@ -64,7 +64,7 @@ function OrderRows({ group, onPress }: OrderRowsProps): ReactNode {
   const { t } = useTranslation();
   const query = useGetShoppingOrdersInfiniteQuery({ orderIds: group.orderIds });
   return (
-    <QueryBoundary query={query}>
+    <QueryBoundary query={query} isPadded={false}>
       {({ pages }) => (
         <>
           <RowGroup>

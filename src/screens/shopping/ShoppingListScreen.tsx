@@ -55,7 +55,7 @@ export function ShoppingListScreen(): ReactNode {
         </TabHeader>
       }
     >
-      <QueryBoundary query={query}>
+      <QueryBoundary query={query} isPadded={false}>
         {(loadedList) => <ListContent list={loadedList} shoppingWindow={shoppingWindow} />}
       </QueryBoundary>
     </Screen>

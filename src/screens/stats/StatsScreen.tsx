@@ -67,7 +67,9 @@ export function StatsScreen(): ReactNode {
       <View className="-my-3">
         <PeriodStepper period={period} onChange={setSteppedPeriod} />
       </View>
-      <QueryBoundary query={query}>{(stats) => <StatsContent stats={stats} />}</QueryBoundary>
+      <QueryBoundary query={query} isPadded={false}>
+        {(stats) => <StatsContent stats={stats} />}
+      </QueryBoundary>
     </Screen>
   );
 }
