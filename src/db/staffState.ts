@@ -52,6 +52,7 @@ const SETTINGS: DeviceSetting<unknown>[] = [
 const TABLE_NAMES = [
   'staff_outbox',
   'published_jobs',
+  'deferred_staff_events',
   'staff_photo_downloads',
   'staff_notifications',
 ];

@@ -13,8 +13,13 @@ interface PublishedStatus {
  */
 export function followStatusEvent(
   { localStatus, serverStatus }: PublishedStatus,
-  event: { toStatus: ProgressStatus; isByStaff: boolean },
+  event: { fromStatus: ProgressStatus; toStatus: ProgressStatus; isByStaff: boolean },
 ): PublishedStatus {
+  // A new phone reads the feed from its start, so it meets steps that the job has since passed.
+  const isOutdated =
+    event.fromStatus !== serverStatus && isLaterStage(serverStatus, event.toStatus);
+  if (isOutdated) return { localStatus, serverStatus };
+
   const hasUnsentChange = localStatus !== serverStatus;
   const isAdopted =
     !hasUnsentChange || (event.isByStaff && isLaterStage(event.toStatus, localStatus));

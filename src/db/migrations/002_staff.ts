@@ -15,6 +15,12 @@ CREATE TABLE published_jobs (
   server_status TEXT NOT NULL
 ) STRICT;
 
+CREATE TABLE deferred_staff_events (
+  sequence INTEGER PRIMARY KEY AUTOINCREMENT,
+  order_id TEXT NOT NULL,
+  event TEXT NOT NULL
+) STRICT;
+
 CREATE TABLE staff_photo_downloads (
   photo_id TEXT PRIMARY KEY NOT NULL,
   remote_key TEXT NOT NULL

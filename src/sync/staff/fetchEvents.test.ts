@@ -1,5 +1,7 @@
+import { writeChanges } from '../../../test/helpers/database';
 import {
   addJobPhoto,
+  assignOrder,
   moveJob,
   moveOrder,
   openTeam,
@@ -8,6 +10,7 @@ import {
   type Device,
 } from '../../../test/helpers/staffShop';
 import { writeSetting } from '../../db/deviceSettings';
+import { queryRecords } from '../../db/records';
 import { EVENT_CURSOR_SETTING } from '../../db/staffState';
 import { HOUR_MS } from '../../domain/dates';
 import { fetchEvents } from './fetchEvents';
@@ -52,6 +55,39 @@ test('a photo download that failed is repeated', async () => {
   await syncDevices(owner);
 
   expect(await owner.services.photoStorage.listPhotoIds()).toEqual([photoId]);
+});
+
+test('an event for an order that has not arrived yet is applied once it has', async () => {
+  const { owner, staff } = await openTeam();
+  await moveJob(staff, 'new', 'in_progress');
+  await syncDevices(staff);
+  const records = await owner.database.read((reader) => queryRecords(reader, 'order', ''));
+  await owner.database.write((transaction) => transaction.run('DELETE FROM orders'));
+  await fetchEventsOnce(owner);
+
+  await writeChanges(owner.database, records);
+  await fetchEventsOnce(owner);
+
+  expect(await readOrderDetail(owner)).toMatchObject({
+    status: 'in_progress',
+    events: expect.arrayContaining([expect.objectContaining({ actorName: 'Linh' })]),
+  });
+});
+
+test('fetching the whole feed again keeps steps taken while the order was unassigned', async () => {
+  const { owner, staff, memberId } = await openTeam();
+  await moveJob(staff, 'new', 'in_progress');
+  await syncDevices(staff, owner);
+  await assignOrder(owner, null);
+  await syncDevices(owner);
+  await moveOrder(owner, 'in_progress', 'awaiting_approval');
+  await assignOrder(owner, memberId);
+  await syncDevices(owner);
+
+  await owner.database.write((transaction) => writeSetting(transaction, EVENT_CURSOR_SETTING, 0));
+  await fetchEventsOnce(owner);
+
+  expect((await readOrderDetail(owner)).status).toBe('awaiting_approval');
 });
 
 test('fetching the whole feed again changes nothing', async () => {

@@ -4,6 +4,7 @@ import type { JobActivity, JobEvent } from '../../api/jobs/jobs.types';
 import { createActivityChange } from '../../db/activity';
 import { applyChanges } from '../../db/applyChanges';
 import type { Transaction } from '../../db/database';
+import { deferEvent, queryHasReadyEvents, takeReadyEvents } from '../../db/deferredStaffEvents';
 import { readSetting, writeSetting } from '../../db/deviceSettings';
 import { createStatusChange } from '../../db/orderLifecycle';
 import { queryServerStatus, saveServerStatus } from '../../db/publishedJobs';
@@ -22,12 +23,13 @@ export async function fetchEvents(link: StaffLink, options: PollOptions): Promis
   for (;;) {
     const after = await link.readSetting(EVENT_CURSOR_SETTING);
     const { events, cursor, hasMore } = await getEventPage(link.client, { ...options, after });
-    if (cursor === after) return;
+    if (cursor === after && !(await link.database.read(queryHasReadyEvents))) return;
     await link.statusMutex.runExclusive(() =>
       link.write(async (transaction) => {
         // A background run may have applied the same page meanwhile.
         if ((await readSetting(transaction, EVENT_CURSOR_SETTING)) !== after) return;
-        for (const event of events) await applyEvent(transaction, event);
+        const readyEvents = await takeReadyEvents(transaction);
+        for (const event of [...readyEvents, ...events]) await applyEvent(transaction, event);
         await writeSetting(transaction, EVENT_CURSOR_SETTING, cursor);
       }),
     );
@@ -37,7 +39,7 @@ export async function fetchEvents(link: StaffLink, options: PollOptions): Promis
 
 async function applyEvent(transaction: Transaction, event: JobEvent): Promise<void> {
   const order = await findEntity(transaction, 'order', event.orderId);
-  if (!order) return;
+  if (!order) return deferEvent(transaction, event);
   // The owner's own commands are in the log already. So is an event that another device fetched.
   const isNew =
     event.actorId !== null && !(await findEntity(transaction, 'activityEvent', event.id));
@@ -62,7 +64,7 @@ async function followStatus(
 
   const { localStatus, serverStatus } = followStatusEvent(
     { localStatus: order.status, serverStatus: knownStatus ?? fromStatus },
-    { toStatus, isByStaff: event.actorId !== null },
+    { fromStatus, toStatus, isByStaff: event.actorId !== null },
   );
   if (knownStatus !== null) await saveServerStatus(transaction, order.id, serverStatus);
   if (localStatus === order.status) return;
