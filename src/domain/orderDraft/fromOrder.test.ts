@@ -4,7 +4,7 @@ import { buildCustomer, buildOrder, buildPayment } from '../../../test/helpers/r
 import { queryOrderDetail } from '../../db/orderDetail';
 import type { OrderDraft } from './draft';
 import { createEditDraft } from './fromOrder';
-import { computeDraftDueAmount } from './totals';
+import { computeDraftDueAmount, computeDraftTotals } from './totals';
 import { validateDraft } from './validation';
 
 async function createDiscountedDraft(payments = [buildPayment({ amount: 500_000 })]) {
@@ -36,4 +36,21 @@ describe('lowering the total to 400,000 below a deposit of 500,000', () => {
     const draft = await createDiscountedDraft();
     expect(listErrorPaths({ ...draft, deposit: '450k' })).toEqual(['deposit']);
   });
+});
+
+test('pricing the lines of an order that had only a total keeps that total', async () => {
+  const lines = ['Bó hồng', 'Giỏ lan'].map((description) => ({
+    description,
+    qty: 1,
+    unitPrice: 0,
+    flowers: [],
+  }));
+  const order = buildOrder({ pricing: { lines, deliveryFee: 0, adjustmentAmount: 500_000 } });
+  const { database } = await openTestDatabase([buildCustomer(), order]);
+  const detail = await database.read((reader) => queryOrderDetail(reader, 'order-1'));
+  const draft = createEditDraft(detail!, VND_CONTEXT);
+
+  const pricedLines = draft.lines.map((line) => ({ ...line, unitPrice: '250k' }));
+
+  expect(computeDraftTotals({ ...draft, lines: pricedLines }, 'VND').total).toBe(500_000);
 });

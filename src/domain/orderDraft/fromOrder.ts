@@ -1,3 +1,4 @@
+import { computeLinesTotal } from '../order';
 import type { OrderDetail } from '../orderDetail';
 import { canVoidPayment, type Payment } from '../payment';
 import { selectCustomer } from './customer';
@@ -11,9 +12,12 @@ import { formatRecipient } from './recipient';
  */
 export function createRepeatDraft(
   blankDraft: OrderDraft,
-  { order, customer }: OrderDetail,
+  { order, customer, total }: OrderDetail,
   format: MoneyFormat,
 ): OrderDraft {
+  // Without line prices the adjustment is the agreed total, and prices added later must not add to it.
+  const hasOnlyTotal =
+    computeLinesTotal(order.pricing.lines) === 0 && order.pricing.adjustmentAmount > 0;
   return {
     ...(customer ? selectCustomer(blankDraft, customer) : blankDraft),
     ...formatRecipient(order),
@@ -21,7 +25,8 @@ export function createRepeatDraft(
     lines: order.pricing.lines.map((line) => createDraftLine(line, format)),
     fulfilment: order.fulfilment,
     deliveryFee: formatDraftAmount(order.pricing.deliveryFee, format),
-    carriedAdjustment: order.pricing.adjustmentAmount,
+    carriedAdjustment: hasOnlyTotal ? 0 : order.pricing.adjustmentAmount,
+    enteredTotal: hasOnlyTotal ? formatDraftAmount(total, format) : null,
   };
 }
 
