@@ -19,7 +19,7 @@ export async function setOnline({ page }: Preview, isOnline: boolean): Promise<v
   );
 }
 
-export function createEmail(name: string): string {
+function createEmail(name: string): string {
   return `${name}.${randomUUID().slice(0, 4)}@posybook.test`;
 }
 

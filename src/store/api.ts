@@ -12,7 +12,7 @@ import type { Reader, Topic, Transaction } from '../db/database';
 import type { Page } from '../db/sql';
 import type { AppContext } from './appContext';
 
-export const PAGE_SIZE = 30;
+const PAGE_SIZE = 30;
 
 type Operation = (context: AppContext) => Promise<unknown>;
 type BaseQuery = BaseQueryFn<Operation, unknown, SerializedError>;

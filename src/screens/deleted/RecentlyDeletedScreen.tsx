@@ -5,7 +5,7 @@ import { Text, View } from 'react-native';
 
 import { Card } from '../../components/Card';
 import { EmptyState } from '../../components/EmptyState';
-import { OrderThumbnail } from '../../components/OrderThumbnail';
+import { OrderRowContent } from '../../components/OrderRowContent';
 import { QueryBoundary } from '../../components/QueryBoundary';
 import { Screen } from '../../components/Screen';
 import { StackHeader } from '../../components/StackHeader';
@@ -63,18 +63,10 @@ function DeletedOrderCard({ order, deletedAt }: DeletedOrder): ReactNode {
   return (
     <Card isPadded={false} className="mb-2.5 px-3.5">
       <View className="flex-row gap-3 pb-3 pt-3.5">
-        <OrderThumbnail photoId={order.photoId} firstFlowerName={order.firstFlowerName} size={60} />
-        <View className="flex-1">
-          <Text numberOfLines={1} className="text-base font-bold text-ink">
-            {order.customerName}
-          </Text>
-          <Text numberOfLines={1} className="text-sm text-ink-soft">
-            {order.description}
-          </Text>
-          <Text className="text-xs text-muted">
-            #{order.displayNumber} · {formatDate(order.dueAt)} · {formatMoney(order.total)}
-          </Text>
-        </View>
+        <OrderRowContent
+          order={order}
+          detail={`${formatDate(order.dueAt)} · ${formatMoney(order.total)}`}
+        />
       </View>
       <View className="flex-row items-center gap-3 border-t border-fill">
         <Text className="flex-1 text-sm text-muted">

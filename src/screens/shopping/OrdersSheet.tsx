@@ -1,11 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
 import { useRef, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Pressable, Text, View } from 'react-native';
+import { Pressable, Text } from 'react-native';
 
 import { BottomSheet } from '../../components/BottomSheet';
 import { ROW_CLASS_NAME } from '../../components/ListRow';
-import { OrderThumbnail } from '../../components/OrderThumbnail';
+import { OrderRowContent } from '../../components/OrderRowContent';
 import { QueryBoundary } from '../../components/QueryBoundary';
 import { RowGroup } from '../../components/RowGroup';
 import { TextButton } from '../../components/TextButton';
@@ -98,19 +98,10 @@ function OrderRow({ order, stems, onPress }: OrderRowProps): ReactNode {
   const todayStart = useTodayStart();
   return (
     <Pressable role="button" onPress={onPress} className={`${ROW_CLASS_NAME} active:bg-canvas`}>
-      <OrderThumbnail photoId={order.photoId} firstFlowerName={order.firstFlowerName} size={48} />
-      <View className="flex-1">
-        <Text numberOfLines={1} className="text-base font-semibold text-ink">
-          {order.customerName}
-        </Text>
-        <Text numberOfLines={1} className="text-sm text-ink-soft">
-          {order.description}
-        </Text>
-        <Text className="text-xs text-muted">
-          #{order.displayNumber} · {formatRelativeDay(order.dueAt, todayStart)}{' '}
-          {formatTime(order.dueAt)}
-        </Text>
-      </View>
+      <OrderRowContent
+        order={order}
+        detail={`${formatRelativeDay(order.dueAt, todayStart)} ${formatTime(order.dueAt)}`}
+      />
       {stems !== undefined && (
         <Text maxFontSizeMultiplier={1.4} className="text-sm font-bold text-ink">
           {formatStems(stems, t, language)}
