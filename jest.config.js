@@ -46,7 +46,9 @@ function createScreenProject(platform) {
 }
 
 module.exports = {
-  testTimeout: 120_000,
+  // The first screen test of a run also transforms React Native.
+  testTimeout: 240_000,
+  maxWorkers: '100%',
   workerIdleMemoryLimit: '1500MB',
   projects: [
     {
