@@ -1,6 +1,9 @@
 import { Platform } from 'react-native';
 
 import { applyChanges } from '../src/db/applyChanges';
+import { writeSetting } from '../src/db/deviceSettings';
+import { LAST_BACKUP_SETTING } from '../src/domain/backup';
+import { DAY_MS } from '../src/domain/dates';
 import { getLanguage } from '../src/i18n/createI18n';
 import type { Services } from '../src/services/services';
 import { loadAppContext, type AppContext } from '../src/store/appContext';
@@ -51,7 +54,10 @@ function loadDemoShop(scenario: DemoScenario): Promise<void> {
       now: services.clock.getTime(),
       language: getLanguage(i18n),
     });
-    await database.write((transaction) => applyChanges(transaction, records));
+    await database.write(async (transaction) => {
+      await applyChanges(transaction, records);
+      await writeSetting(transaction, LAST_BACKUP_SETTING, transaction.now - 3 * DAY_MS);
+    });
   });
 }
 

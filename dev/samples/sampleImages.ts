@@ -1,7 +1,7 @@
 import type { MlKitLabel, VisionObservation } from '../../src/services/flowerRecognizer';
 import type { MlKitText } from '../../src/services/textRecognizer';
 
-// The results are written by hand in the libraries' shapes. None was captured on a phone.
+// The results are model-written, in the libraries' shapes. None was captured on a phone.
 
 export interface SampleImage {
   title: string;
