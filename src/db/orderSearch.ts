@@ -1,5 +1,5 @@
 import type { OrderSummary } from '../domain/order';
-import { parseOrderQuery, type OrderSearch } from '../domain/orderSearch';
+import { parseOrderQuery, type OrderSearch, type ParsedOrderQuery } from '../domain/orderSearch';
 import type { SqlValue } from '../services/sqlDriver';
 import type { Reader } from './database';
 import { queryOrderSummaries } from './orderSummaries';
@@ -18,15 +18,15 @@ const LATEST_FIRST = 'due_at DESC, number DESC';
 
 /** Returns a page of matches: the closest first, then by latest due time. */
 export function searchOrders(reader: Reader, search: OrderSearch & Page): Promise<OrderSummary[]> {
-  const { substrings, orderNumber, phrase } = parseOrderQuery(search);
-  const filter = createFilter(substrings, search);
-  const ranks = createRanks(orderNumber, phrase);
+  const query = parseOrderQuery(search);
+  const filter = createFilter(query.substrings, search);
+  const ranks = createRanks(query);
   const { limit, offset } = search;
 
   // A scan for each rank stops when the page is full. Sorting by rank would read the whole index.
   const scans = ranks.map(
     (rank) => `SELECT * FROM (
-      SELECT rowid FROM orders INDEXED BY ${rank.indexName} WHERE ${filter.sql} AND ${rank.sql}
+      SELECT rowid FROM orders INDEXED BY ${rank.indexName} WHERE ${rank.sql} AND ${filter.sql}
       ORDER BY ${LATEST_FIRST} LIMIT ?
     )`,
   );
@@ -36,7 +36,7 @@ export function searchOrders(reader: Reader, search: OrderSearch & Page): Promis
     `WHERE rowid IN (${scans.join(' UNION ALL ')} LIMIT ? OFFSET ?)
      ORDER BY ${firstRank.sql} DESC, ${LATEST_FIRST}`,
     [
-      ...ranks.flatMap((rank) => [...filter.parameters, ...rank.parameters, offset + limit]),
+      ...ranks.flatMap((rank) => [...rank.parameters, ...filter.parameters, offset + limit]),
       limit,
       offset,
       ...firstRank.parameters,
@@ -61,18 +61,24 @@ function createGlobPattern(substring: string): string {
 }
 
 /** Splits the matches into groups, the closest first. */
-function createRanks(orderNumber: number | null, phrase: string | null): [Rank, ...Rank[]] {
+function createRanks({
+  orderNumber,
+  isOrderNumberOnly,
+  phrase,
+}: ParsedOrderQuery): [Rank, ...Rank[]] {
   const indexName = 'orders_for_search';
   if (orderNumber !== null) {
-    return [
-      { indexName: 'orders_by_number', sql: 'number = ?', parameters: [orderNumber] },
-      { indexName, sql: 'number <> ?', parameters: [orderNumber] },
-    ];
+    const parameters = [orderNumber];
+    const exactRank = { indexName: 'orders_by_number', sql: 'number = ?', parameters };
+    return isOrderNumberOnly
+      ? [exactRank]
+      : [exactRank, { indexName, sql: 'number <> ?', parameters }];
   }
   if (phrase !== null) {
+    const parameters = [createGlobPattern(phrase)];
     return [
-      { indexName, sql: 'instr(search_text, ?) > 0', parameters: [phrase] },
-      { indexName, sql: 'instr(search_text, ?) = 0', parameters: [phrase] },
+      { indexName, sql: 'search_text GLOB ?', parameters },
+      { indexName, sql: 'search_text NOT GLOB ?', parameters },
     ];
   }
   return [{ indexName, sql: 'true', parameters: [] }];

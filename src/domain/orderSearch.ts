@@ -15,6 +15,8 @@ interface ParsedOrderQuery {
   substrings: string[];
   /** The order with this number comes first. */
   orderNumber: number | null;
+  /** After "#" or "DH", no order with another number matches. */
+  isOrderNumberOnly: boolean;
   /** Orders that have the words side by side come first. Null for fewer than two words. */
   phrase: string | null;
 }
@@ -36,8 +38,10 @@ export function parseOrderQuery({
 }: Pick<OrderSearch, 'text' | 'region'>): ParsedOrderQuery {
   const [, marker, digits, letter] = ORDER_NUMBER.exec(foldText(text.slice(0, 20))) ?? [];
   const orderNumber = digits ? Number(digits) : null;
-  if (marker)
-    return { substrings: [markWordStart(`${digits}${letter}`)], orderNumber, phrase: null };
+  if (marker) {
+    const substrings = [markWordStart(`${digits}${letter}`)];
+    return { substrings, orderNumber, isOrderNumberOnly: true, phrase: null };
+  }
 
   const substrings = parseCustomerQuery(text, region).map((term) =>
     DIGIT_RUN.test(term) ? term : term.replace(WORD, markWordStart),
@@ -45,6 +49,7 @@ export function parseOrderQuery({
   return {
     substrings,
     orderNumber,
+    isOrderNumberOnly: false,
     phrase: substrings.length > 1 ? createSearchText([text]) : null,
   };
 }
