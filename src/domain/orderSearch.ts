@@ -10,7 +10,7 @@ export interface OrderSearch {
   isUnpaidOnly: boolean;
 }
 
-interface ParsedOrderQuery {
+export interface ParsedOrderQuery {
   /** Each must occur in an order's search text. */
   substrings: string[];
   /** The order with this number comes first. */
