@@ -1,13 +1,22 @@
 import type axe from 'axe-core';
 import type { Page } from 'playwright-core';
 
+import { SETTLE_DURATION_MS } from './scene';
+
 type AxeWindow = Window & { axe?: typeof axe };
 
 // These rules are about a browser's keyboard focus, which a phone's screen reader does not use.
 const BROWSER_ONLY_RULES = ['scrollable-region-focusable', 'aria-hidden-focus'];
 
-/** Runs axe-core on the page and describes its serious and critical findings. */
+/** Describes the serious and critical findings of axe-core that outlast any running animation. */
 export async function findAccessibilityFaults(page: Page): Promise<string[]> {
+  if ((await runAxe(page)).length === 0) return [];
+  // A toast has too little contrast while it fades.
+  await page.waitForTimeout(SETTLE_DURATION_MS);
+  return runAxe(page);
+}
+
+async function runAxe(page: Page): Promise<string[]> {
   if (!(await page.evaluate(() => 'axe' in window))) {
     await page.addScriptTag({ path: require.resolve('axe-core/axe.min.js') });
   }
