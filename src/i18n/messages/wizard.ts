@@ -142,7 +142,7 @@ export const wizard = defineMessages({
       no: 'Không, là người khác',
       noDetail: 'Thêm khách mới với số này',
     },
-    orderAgain: 'Đặt lại',
+    orderAgain: 'Khách từng đặt',
     soldBefore: 'Mẫu đã bán',
     description: 'Mô tả',
     descriptionPlaceholder: 'Ví dụ: Bó 20 hồng đỏ',
