@@ -1,4 +1,4 @@
-import { useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pressable, Text, View } from 'react-native';
 
@@ -6,6 +6,7 @@ import { getCurrencySymbol, getMinorDigits } from '../domain/currency';
 import { formatMoneyInput, parseMoney } from '../domain/money';
 import { useFormatters } from '../hooks/useFormatters';
 import { useInputContext } from '../hooks/useInputContext';
+import { useInputFocus } from '../hooks/useInputFocus';
 import { Chip, ChipGroup } from './Chip';
 import { TextField, type TextFieldProps } from './TextField';
 
@@ -23,9 +24,21 @@ export function MoneyField({
   const { t } = useTranslation();
   const { currency, describeError } = useInputContext();
   const { formatMoney, language } = useFormatters();
-  const [isFocused, setIsFocused] = useState(false);
-
   const parsed = parseMoney(value, currency);
+
+  function setAmount(minorUnits: number): void {
+    const text = formatMoneyInput(minorUnits, currency, language);
+    if (text !== value) onChangeText(text);
+  }
+
+  const [isFocused, focusHandlers] = useInputFocus({
+    onFocus,
+    onBlur(event) {
+      if ('minorUnits' in parsed) setAmount(parsed.minorUnits);
+      onBlur?.(event);
+    },
+  });
+
   const isWholeUnitCurrency = getMinorDigits(currency) === 0;
   const hasSettledError = 'error' in parsed && parsed.error !== 'empty' && !isFocused;
   const error =
@@ -33,11 +46,6 @@ export function MoneyField({
     (hasSettledError ? describeError({ kind: 'money', code: parsed.error }) : undefined);
   const candidates = error && 'error' in parsed ? (parsed.candidates ?? []) : [];
   const isPreviewShown = isFocused && 'minorUnits' in parsed;
-
-  function setAmount(minorUnits: number): void {
-    const text = formatMoneyInput(minorUnits, currency, language);
-    if (text !== value) onChangeText(text);
-  }
 
   function appendThousands(): void {
     // Without its separators, "1.200" becomes 1200000 and not the malformed "1.200000".
@@ -53,15 +61,7 @@ export function MoneyField({
         {...fieldProps}
         error={error}
         labelDetail={isPreviewShown ? formatMoney(parsed.minorUnits) : undefined}
-        onFocus={(event) => {
-          setIsFocused(true);
-          onFocus?.(event);
-        }}
-        onBlur={(event) => {
-          setIsFocused(false);
-          if ('minorUnits' in parsed) setAmount(parsed.minorUnits);
-          onBlur?.(event);
-        }}
+        {...focusHandlers}
         trailing={
           isWholeUnitCurrency ? (
             <Pressable

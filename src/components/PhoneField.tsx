@@ -1,15 +1,16 @@
-import { useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { normalizePhone } from '../domain/phone';
 import { useInputContext } from '../hooks/useInputContext';
+import { useInputFocus } from '../hooks/useInputFocus';
 import { TextField, type TextFieldProps } from './TextField';
 
 /** Warns, once typing has ended, about a number that has the right length but no known prefix. */
 export function PhoneField({ onFocus, onBlur, ...fieldProps }: TextFieldProps): ReactNode {
   const { t } = useTranslation();
   const { region } = useInputContext();
-  const [isFocused, setIsFocused] = useState(false);
+  const [isFocused, focusHandlers] = useInputFocus({ onFocus, onBlur });
   const hasWarning = !isFocused && 'warning' in normalizePhone(fieldProps.value, region);
   return (
     <TextField
@@ -17,14 +18,7 @@ export function PhoneField({ onFocus, onBlur, ...fieldProps }: TextFieldProps): 
       autoComplete="off"
       warning={hasWarning ? t('validation.phoneWarning') : undefined}
       {...fieldProps}
-      onFocus={(event) => {
-        setIsFocused(true);
-        onFocus?.(event);
-      }}
-      onBlur={(event) => {
-        setIsFocused(false);
-        onBlur?.(event);
-      }}
+      {...focusHandlers}
     />
   );
 }

@@ -1,6 +1,7 @@
-import { useState, type ReactNode, type Ref } from 'react';
+import type { ReactNode, Ref } from 'react';
 import { TextInput, View, type TextInputProps } from 'react-native';
 
+import { useInputFocus } from '../hooks/useInputFocus';
 import { colors } from '../theme/colors';
 import { Field, getFieldBoxClassName, type FieldProps } from './Field';
 
@@ -26,7 +27,7 @@ export function TextField({
   onBlur,
   ...inputProps
 }: TextFieldProps): ReactNode {
-  const [isFocused, setIsFocused] = useState(false);
+  const [isFocused, focusHandlers] = useInputFocus({ onFocus, onBlur });
   return (
     <Field {...{ label, labelDetail, isRequired, error, warning, hint, className }}>
       <View className={getFieldBoxClassName(Boolean(error), isFocused)}>
@@ -36,14 +37,7 @@ export function TextField({
           selectionColor={colors.accent}
           textAlignVertical={inputProps.multiline ? 'top' : 'center'}
           {...inputProps}
-          onFocus={(event) => {
-            setIsFocused(true);
-            onFocus?.(event);
-          }}
-          onBlur={(event) => {
-            setIsFocused(false);
-            onBlur?.(event);
-          }}
+          {...focusHandlers}
           // A line height, which `text-base` sets, pushes the text off centre on iOS.
           className={`min-w-0 flex-1 px-3.5 py-3 text-[16px] text-ink ${inputProps.multiline ? 'min-h-20' : ''}`}
         />
