@@ -10,6 +10,7 @@ import { Divider } from '../../components/Divider';
 import { PricingRows } from '../../components/PricingRows';
 import { Section } from '../../components/Section';
 import { computeUnpaidDeposit } from '../../domain/invoice';
+import { computeAmountToCollect } from '../../domain/order';
 import type { OrderDetail } from '../../domain/orderDetail';
 import { computeRefundableAmount } from '../../domain/payment';
 import { useFormatters } from '../../hooks/useFormatters';
@@ -59,7 +60,7 @@ export function PaymentSection({
         ) : (
           <BalanceRow dueAmount={dueAmount} />
         )}
-        {order.isCollectedOnDelivery && dueAmount > 0 && (
+        {computeAmountToCollect(order, dueAmount) > 0 && (
           <Text className="text-right text-xs font-medium text-muted">
             {t('payments.collectOnDelivery')}
           </Text>
